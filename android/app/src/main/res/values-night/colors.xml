@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#FFB454</color>
+</resources>
