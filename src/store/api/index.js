@@ -1,0 +1,3 @@
+export * from './api.js'
+export * from './pagedList.js'
+export * from './request.js'

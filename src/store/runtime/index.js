@@ -1,0 +1,3 @@
+export * from './runtimeSlice.js'
+export * from './signals.js'
+export * from './useServerNow.js'

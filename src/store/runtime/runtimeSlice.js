@@ -1,0 +1,44 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+// What is true of this run alone. None of it is stored.
+export const runtimeSlice = createSlice({
+  name: 'runtime',
+  initialState: { started: false, online: true, linkUp: false, linkCount: 0, clockOffset: 0 },
+  reducers: {
+    started(state) {
+      state.started = true
+    },
+    cameOnline(state) {
+      state.online = true
+    },
+    wentOffline(state) {
+      state.online = false
+    },
+    linkOpened(state) {
+      state.linkUp = true
+      state.linkCount += 1
+    },
+    linkClosed(state) {
+      state.linkUp = false
+    },
+    clockCompared(state, { payload }) {
+      state.clockOffset = payload
+    }
+  },
+  selectors: {
+    selectStarted: state => state.started,
+    selectOnline: state => state.online,
+    // Tells one connection of the realtime link from the next. Null while it is down.
+    selectLinkId: state => (state.linkUp ? state.linkCount : null),
+    selectClockOffset: state => state.clockOffset
+  }
+})
+
+export const { started, cameOnline, wentOffline, linkOpened, linkClosed, clockCompared } =
+  runtimeSlice.actions
+
+export const { selectStarted, selectOnline, selectLinkId, selectClockOffset } =
+  runtimeSlice.selectors
+
+// The server's clock as last seen, in ms. It differs on each call: components use `useServerNow`.
+export const selectServerNow = state => Date.now() + selectClockOffset(state)

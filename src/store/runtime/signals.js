@@ -1,0 +1,6 @@
+import { createAction } from '@reduxjs/toolkit'
+
+export const cameToForeground = createAction('runtime/cameToForeground')
+
+// Something suggests that the server has gone or come back, so it is worth asking now.
+export const connectionDoubted = createAction('runtime/connectionDoubted')

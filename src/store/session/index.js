@@ -1,0 +1,2 @@
+export * from './refreshUser.js'
+export * from './sessionSlice.js'

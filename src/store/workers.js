@@ -1,0 +1,23 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit'
+
+// A listener's predicate: the action changed what `select` gives.
+export const changed = select => (action, state, before) => select(state) !== select(before)
+
+// A worker is what the store does by itself, whichever screen is open. It is a function of
+// `{ store, persistor, services, listen, onStop }`.
+export function createWorkers(services) {
+  const listeners = createListenerMiddleware()
+  const cleanups = []
+  return {
+    middleware: listeners.middleware,
+    start(workers, { store, persistor }) {
+      const onStop = cleanup => cleanups.push(cleanup)
+      const listen = listeners.startListening
+      workers.forEach(worker => worker({ store, persistor, services, listen, onStop }))
+    },
+    stop() {
+      listeners.clearListeners()
+      cleanups.splice(0).forEach(cleanup => cleanup())
+    }
+  }
+}
