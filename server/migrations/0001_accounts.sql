@@ -24,3 +24,32 @@ CREATE TABLE sessions (
   last_used_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (last_used_at);
+
+CREATE TABLE sign_in_codes (
+  id uuid PRIMARY KEY,
+  email text,
+  phone text,
+  language text,
+  code_hash bytea NOT NULL,
+  tries integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL,
+  CHECK ((email IS NULL) <> (phone IS NULL))
+);
+
+-- A handle that was given up. With no user_id, nobody can take it back.
+CREATE TABLE handle_holds (
+  handle_hash bytea PRIMARY KEY,
+  user_id uuid REFERENCES users ON DELETE SET NULL,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON handle_holds (user_id);
+
+-- One row for each rolling window, so its row lock makes the limit hold across processes.
+CREATE TABLE rate_limits (
+  subject text NOT NULL,
+  kind text NOT NULL,
+  hits timestamptz[] NOT NULL,
+  last_granted integer NOT NULL,
+  PRIMARY KEY (subject, kind)
+) WITH (fillfactor = 70);

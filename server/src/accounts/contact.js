@@ -1,0 +1,24 @@
+// A sender's own error may quote the address, and would carry it into logs and the job queue.
+export class DeliveryError extends Error {
+  constructor(channel, { code, responseCode, name }) {
+    super(`Could not send ${channel}: ${[name, code, responseCode].filter(Boolean).join(' ')}`)
+  }
+}
+
+export async function deliver(app, { email, phone }, { subject, text }) {
+  try {
+    if (email) await app.mail?.send({ to: email, subject, text })
+    else await app.sms?.send({ to: phone, text })
+  } catch (error) {
+    throw new DeliveryError(email ? 'mail' : 'a text', error)
+  }
+}
+
+// Mails or texts a user in their language. Call it from a job, which tries again if it throws.
+export async function contactUser(app, userId, compose) {
+  const user = await app.db.row(
+    `SELECT email, phone, language FROM users WHERE id = $1 AND status <> 'deleted'`,
+    [userId]
+  )
+  if (user) await deliver(app, user, await compose(user.language))
+}

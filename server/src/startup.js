@@ -1,0 +1,49 @@
+import closeWithGrace from 'close-with-grace'
+import dotenv from 'dotenv'
+
+import { openDatabase } from './db/index.js'
+import { readSettings, SetupError } from './settings.js'
+
+const DRAIN_MS = 20_000
+
+// Runs an entry point with the settings. A mistake in the set-up is one line, not a stack.
+export async function runEntry(main) {
+  dotenv.config({ quiet: true })
+  try {
+    await main(readSettings(process.env))
+  } catch (error) {
+    console.error(error instanceof SetupError ? error.message : error)
+    process.exit(1)
+  }
+}
+
+export async function checkDatabase({ databaseUrl, databaseTimeoutMs }) {
+  if (!/^postgres(ql)?:\/\//.test(databaseUrl)) {
+    throw new SetupError('Set DATABASE_URL, as in postgres://user:password@host/dialglow.')
+  }
+  const db = openDatabase(databaseUrl, { timeoutMs: databaseTimeoutMs })
+  const { serverEncoding } = await db
+    .row('SHOW server_encoding')
+    .catch(error => {
+      throw new SetupError(`Check DATABASE_URL, and that PostgreSQL is running. ${error.message}`)
+    })
+    .finally(db.close)
+  if (serverEncoding !== 'UTF8') {
+    throw new SetupError('The database must use UTF8. Make it with: createdb -E UTF8 -T template0')
+  }
+}
+
+// Listens and runs jobs. On SIGTERM or SIGINT, finishes what has begun and exits.
+export async function serve(app, { host, port }) {
+  // After a restart a whole room reconnects at once, which overflows the default backlog of 511.
+  const address = await app.listen({ host, port, backlog: 8192 }).catch(error => {
+    if (error.code !== 'EADDRINUSE') throw error
+    throw new SetupError(`Port ${port} is taken. Stop what uses it, or set PORT to another.`)
+  })
+  await app.jobs.start()
+  closeWithGrace({ delay: DRAIN_MS, logger: app.log }, async ({ err }) => {
+    if (err) app.log.error({ err }, 'Stopping after an unexpected error')
+    await app.close()
+  })
+  return address
+}
