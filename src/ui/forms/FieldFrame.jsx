@@ -1,0 +1,48 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+
+import { useStyles } from '../../styles/index.js'
+import { Text } from '../Text.jsx'
+
+// The label above a control, and its hint or error below. The control speaks the label itself.
+export function FieldFrame({ label, hint, error, noteId, counter, style, children }) {
+  const styles = useStyles(makeStyles)
+  const note = error || hint
+
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error)
+  }, [error])
+
+  return (
+    <View style={[styles.frame, style]}>
+      {label ? (
+        <Text variant="titleSmall" aria-hidden>
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {note || counter ? (
+        <View style={styles.foot}>
+          <Text
+            key={error ? 'error' : 'hint'}
+            id={noteId}
+            variant="bodyMedium"
+            quiet
+            role={error ? 'alert' : undefined}
+            style={[styles.note, error && styles.error]}
+          >
+            {note}
+          </Text>
+          {counter}
+        </View>
+      ) : null}
+    </View>
+  )
+}
+
+const makeStyles = ({ colors, space }) => ({
+  frame: { gap: space * 0.75 },
+  foot: { flexDirection: 'row', gap: space * 2 },
+  note: { flex: 1 },
+  error: { color: colors.error }
+})

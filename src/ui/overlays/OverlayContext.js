@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react'
+
+// The calls never change, so a row that holds one is not redrawn when something opens.
+export const OverlayCallsContext = createContext()
+export const OverlayStateContext = createContext()
+
+export const useActionMenu = () => useContext(OverlayCallsContext).openMenu
+export const useConfirm = () => useContext(OverlayCallsContext).confirm
+export const useToast = () => useContext(OverlayCallsContext).toast
+
+// An overlay covers the whole window, whatever the insets of the screen that opened it.
+export const useWindowInsets = () => useContext(OverlayStateContext).insets
