@@ -21,6 +21,8 @@ CREATE TABLE notifications (
   meetup_time_zone text,
   -- Shared by rows that were written together, and so are sent together.
   delivery_id uuid,
+  -- A group that grew again soon after its last alert updates the list without another.
+  quiet boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   read_at timestamptz,
   UNIQUE (subject_id, type, user_id)
