@@ -14,7 +14,8 @@ const STREET = `(?:${`street st road rd avenue ave av boulevard blvd lane ln dri
   .split(/\s+/)
   .join('|')})`
 // As in 29 Palms, 100 Mile House, 7 Sisters and the 23 wards.
-const COUNTED = 'palms|miles?|km|oaks|islands|sisters|dials|kings|elms|points|corners|rivers|wards?|boroughs|towns'
+const COUNTED =
+  'palms|miles?|km|oaks|islands|sisters|dials|kings|elms|points|corners|rivers|wards?|boroughs|towns'
 
 const LINK = anyOf(
   raw`://|\bwww\.|\bgeo:|///`,

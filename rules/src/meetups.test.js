@@ -17,7 +17,7 @@ const ruleBrokenBy = change =>
 
 describe('a meetup', () => {
   it('starts from 24 hours to 90 days ahead, to the millisecond', () => {
-    const ruleAt = startsAt => startProblem(startsAt, '2030-01-01T00:00:00Z')?.rule
+    const ruleAt = startsAt => startProblem(startsAt, '2030-01-01T00:00:00Z')?.params.rule
     assert.equal(ruleAt('2030-01-01T23:59:59.999Z'), 'meetup_too_soon')
     assert.equal(ruleAt('2030-01-02T00:00:00.000Z'), undefined)
     assert.equal(ruleAt('2030-04-01T00:00:00.000Z'), undefined)

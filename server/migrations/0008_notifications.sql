@@ -46,7 +46,7 @@ CREATE TABLE episode_digests (
   followers_version integer NOT NULL,
   followers_told_at timestamptz,
   -- Set while a job is waiting, so that further writes need not queue one.
-  queued_at timestamptz
+  queued boolean NOT NULL DEFAULT true
 );
 
 CREATE TABLE devices (

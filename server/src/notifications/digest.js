@@ -6,16 +6,16 @@ import { postVisible, userVisible } from '../visibility/index.js'
 import { notifyFollowers } from './followers.js'
 import { raise } from './raise.js'
 
-// A mark older than a minute is set anew, in case its job died with its process.
+const MARK_QUEUED = {
+  name: 'mark-digest-queued',
+  text: `INSERT INTO episode_digests AS digest (episode_id, authors_version, followers_version)
+    VALUES ($1, $2, $2)
+    ON CONFLICT (episode_id) DO UPDATE SET queued = true WHERE NOT digest.queued
+    RETURNING greatest(now(), authors_told_at + interval '2 seconds') run_at`
+}
+
 export async function noteTimelineActivity(tx, { episodeId, afterVersion }) {
-  const marked = await tx.row(
-    `INSERT INTO episode_digests AS digest (episode_id, authors_version, followers_version, queued_at)
-     VALUES ($1, $2, $2, now())
-     ON CONFLICT (episode_id) DO UPDATE SET queued_at = now()
-     WHERE digest.queued_at IS NULL OR digest.queued_at < now() - interval '1 minute'
-     RETURNING greatest(now(), authors_told_at + interval '2 seconds') run_at`,
-    [episodeId, afterVersion]
-  )
+  const marked = await tx.row(MARK_QUEUED, [episodeId, afterVersion])
   if (!marked) return
   const options = { runAt: marked.runAt, jobKey: `digest:${episodeId}` }
   await enqueue(tx, 'digest_episode', { episodeId }, options)
@@ -54,7 +54,7 @@ const raiseReactions = (tx, episodeId, afterVersion) =>
 export async function digestEpisode(db, episodeId) {
   // This waits for any write that still counts on this job; later ones queue the next.
   await db.query(
-    'UPDATE episode_digests SET queued_at = NULL, authors_told_at = now() WHERE episode_id = $1',
+    'UPDATE episode_digests SET queued = false, authors_told_at = now() WHERE episode_id = $1',
     [episodeId]
   )
   // The more followers there are to go through, the less often it is done.
