@@ -1,17 +1,24 @@
 import { Pressable, StyleSheet } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
-const ROLES_PRESSED_BY_SPACE = ['checkbox', 'menuitem', 'radio', 'switch', 'tab']
+// The key that presses each role in a browser, where react-native-web doesn't see to it.
+const PRESS_KEYS = {
+  checkbox: ' ',
+  link: 'Enter',
+  menuitem: ' ',
+  radio: ' ',
+  switch: ' ',
+  tab: ' '
+}
 
 // Dims when pressed, or with `ripple` takes Paper's ripple and hover, which cost more to draw.
 export function Touchable({ role = 'button', ripple, style, children, ...props }) {
-  // A browser presses only buttons with the space bar.
-  const pressOnSpace = event => {
-    if (event.key !== ' ' || props.disabled) return
+  const pressOnKey = event => {
+    if (event.key !== PRESS_KEYS[role] || props.disabled) return
     event.preventDefault()
     if (!event.repeat) props.onPress(event)
   }
-  const onKeyDown = ROLES_PRESSED_BY_SPACE.includes(role) ? pressOnSpace : undefined
+  const onKeyDown = role in PRESS_KEYS ? pressOnKey : undefined
 
   return ripple ? (
     <TouchableRipple borderless role={role} onKeyDown={onKeyDown} style={style} {...props}>

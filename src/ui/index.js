@@ -27,6 +27,7 @@ export { FormError } from './forms/FormError.jsx'
 export { PickerField } from './forms/PickerField.jsx'
 export { RadioField } from './forms/RadioField.jsx'
 export { TextField } from './forms/TextField.jsx'
+export { SubmitContext } from './forms/SubmitContext.js'
 export { useSchemaForm } from './forms/useSchemaForm.js'
 
 export { ActionMenu } from './overlays/ActionMenu.jsx'

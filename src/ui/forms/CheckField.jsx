@@ -5,7 +5,7 @@ import { Touchable } from '../Touchable.jsx'
 import { asField } from './asField.jsx'
 import { FieldFrame } from './FieldFrame.jsx'
 
-function CheckControl({ label, hint, error, value, onChange, style }) {
+function CheckControl({ ref, label, hint, error, value, onChange, style }) {
   const { colors } = useTheme()
   const styles = useStyles(makeStyles)
   const blankColor = error ? colors.error : colors.onSurfaceVariant
@@ -13,6 +13,7 @@ function CheckControl({ label, hint, error, value, onChange, style }) {
   return (
     <FieldFrame hint={hint} error={error} style={style}>
       <Touchable
+        ref={ref}
         role="checkbox"
         aria-checked={Boolean(value)}
         onPress={() => onChange(!value)}

@@ -10,6 +10,7 @@ import { makeWellStyles } from './wellStyles.js'
 
 // The value is 'YYYY-MM-DD' or 'HH:mm', by `mode`, and null while empty.
 function DateControl({
+  ref,
   mode = 'date',
   label,
   hint,
@@ -29,6 +30,7 @@ function DateControl({
     <FieldFrame label={label} hint={hint} error={error} style={style}>
       <View style={[styles.well, error && styles.invalid]}>
         <DateTimeField
+          ref={ref}
           mode={mode}
           label={label}
           value={value}

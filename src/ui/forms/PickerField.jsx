@@ -7,7 +7,7 @@ import { asField } from './asField.jsx'
 import { FieldFrame } from './FieldFrame.jsx'
 import { makeWellStyles } from './wellStyles.js'
 
-function PickerControl({ label, hint, error, options, placeholder, value, onChange, style }) {
+function PickerControl({ ref, label, hint, error, options, placeholder, value, onChange, style }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const well = useStyles(makeWellStyles)
@@ -21,6 +21,7 @@ function PickerControl({ label, hint, error, options, placeholder, value, onChan
     <FieldFrame label={label} hint={hint} error={error} style={style}>
       <View style={[well.well, styles.well, error && well.invalid]}>
         <Picker
+          ref={ref}
           accessibilityLabel={label}
           prompt={label}
           selectedValue={chosen ? value : ''}

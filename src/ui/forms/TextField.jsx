@@ -1,11 +1,12 @@
 import { countCharacters } from '@dialglow/rules/text'
-import { useId, useState } from 'react'
+import { useContext, useId, useState } from 'react'
 import { TextInput, View } from 'react-native'
 
 import { useStyles, useTheme } from '../../styles/index.js'
 import { Text } from '../Text.jsx'
 import { asField } from './asField.jsx'
 import { FieldFrame } from './FieldFrame.jsx'
+import { SubmitContext } from './SubmitContext.js'
 import { makeWellStyles } from './wellStyles.js'
 
 const COUNT_FROM = 0.75
@@ -27,6 +28,7 @@ function TextControl({
 }) {
   const { colors, dark } = useTheme()
   const styles = useStyles(makeWellStyles)
+  const submit = useContext(SubmitContext)
   const noteId = useId()
   const [focused, setFocused] = useState(false)
 
@@ -54,6 +56,7 @@ function TextControl({
           aria-describedby={error || hint ? noteId : undefined}
           value={text}
           onChangeText={onChange}
+          onSubmitEditing={submit}
           onFocus={event => {
             setFocused(true)
             onFocus?.(event)

@@ -1,5 +1,6 @@
 import { problemsByField } from '@dialglow/rules/problems'
-import { identity } from 'es-toolkit'
+import { attemptAsync, identity } from 'es-toolkit'
+import { useRef } from 'react'
 import { get, set, useForm } from 'react-hook-form'
 
 import { useErrorMessage, useProblemMessage } from '../messages.js'
@@ -31,15 +32,17 @@ export function useSchemaForm(schema, defaultValues, { toInput = identity } = {}
     if (placed.length === 0) form.setError('root.refusal', { message: errorMessage(error) })
   }
 
-  const submit = save =>
-    form.handleSubmit(async values => {
-      try {
-        await save(values)
-      } catch (error) {
-        if (error instanceof Error) console.error(error)
-        showRefusal(error)
-      }
-    })
+  const saving = useRef(false)
+  const submit = save => async () => {
+    if (saving.current) return
+    saving.current = true
+    await form.handleSubmit(async values => {
+      const [error] = await attemptAsync(async () => save(values))
+      if (error instanceof Error) console.error(error)
+      if (error) showRefusal(error)
+    })()
+    saving.current = false
+  }
 
   return Object.assign(form, { submit })
 }
