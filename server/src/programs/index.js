@@ -1,0 +1,7 @@
+export { createProgram } from './create.js'
+export { eraseFromPrograms } from './erase.js'
+export { lockName } from './locks.js'
+export { claimName } from './namesakes.js'
+export { findProgramByName, getProgram } from './queries.js'
+export { programSchema } from './schemas.js'
+export { setProgramStatus } from './status.js'

@@ -1,0 +1,84 @@
+import { noop } from 'es-toolkit'
+
+import { api, pagedList } from '../api/index.js'
+
+const SHELF_LENGTH = 12
+const SEARCH_PAGE = 30
+const LISTS = { type: 'Program', id: 'lists' }
+const keepOnDevice = { extraOptions: { keepOnDevice: true } }
+
+// `list` is a section of Home, or 'following'.
+const listCall = (list, query) =>
+  list === 'following'
+    ? { path: '/me/follows', query }
+    : { path: '/programs', query: { section: list, ...query } }
+
+const showProgram = program =>
+  programsApi.util.upsertQueryEntries([
+    { endpointName: 'getProgram', arg: program.id, value: program }
+  ])
+
+const showWhenSaved = (fields, { dispatch, queryFulfilled }) =>
+  queryFulfilled.then(({ data }) => dispatch(showProgram(data)), noop)
+
+export const programsApi = api
+  .enhanceEndpoints({ addTagTypes: ['Program', 'Episode'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      getShelf: build.query({
+        query: list => listCall(list, { limit: SHELF_LENGTH }),
+        providesTags: [LISTS],
+        ...keepOnDevice
+      }),
+
+      listPrograms: pagedList(build, {
+        query: list => listCall(list),
+        providesTags: [LISTS],
+        ...keepOnDevice
+      }),
+
+      searchPrograms: pagedList(build, {
+        query: q => ({ path: '/programs', query: { q, limit: SEARCH_PAGE } }),
+        providesTags: [LISTS]
+      }),
+
+      getProgram: build.query({
+        query: id => ({ path: `/programs/${encodeURIComponent(id)}` }),
+        providesTags: (program, error, id) => [{ type: 'Program', id }],
+        ...keepOnDevice
+      }),
+
+      createProgram: build.mutation({
+        query: body => ({ method: 'POST', path: '/programs', body }),
+        invalidatesTags: saved => (saved ? [LISTS] : []),
+        onQueryStarted: showWhenSaved
+      }),
+
+      correctProgram: build.mutation({
+        query: ({ id, ...body }) => ({ method: 'PATCH', path: `/programs/${id}`, body }),
+        invalidatesTags: saved => (saved ? [LISTS, 'Episode'] : []),
+        onQueryStarted: showWhenSaved
+      }),
+
+      setFollowing: build.mutation({
+        query: ({ id, following }) => ({
+          method: following ? 'PUT' : 'DELETE',
+          path: `/programs/${id}/follow`
+        }),
+        invalidatesTags: saved => (saved ? [LISTS] : []),
+        onQueryStarted: showWhenSaved
+      })
+    })
+  })
+
+export const refreshProgramLists = () => programsApi.util.invalidateTags([LISTS])
+
+export const {
+  useGetShelfQuery,
+  useListProgramsInfiniteQuery,
+  useSearchProgramsInfiniteQuery,
+  useGetProgramQuery,
+  useCreateProgramMutation,
+  useCorrectProgramMutation,
+  useSetFollowingMutation
+} = programsApi
