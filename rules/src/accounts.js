@@ -10,11 +10,12 @@ export const CODE_MINUTES = 10
 export const HANDLE_LENGTH = { min: 3, max: 20 }
 export const HANDLE_HOLD_DAYS = 30
 
-const BLANKS = /[\s\p{Default_Ignorable_Code_Point}]/gu
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu
 const DASHES = /[\p{Dash}ー]/gu
 
 // Full-width letters and digits become plain, and the blanks that pasting brings along go.
-const compact = text => text.normalize('NFKC').replace(BLANKS, '')
+const plain = text => text.normalize('NFKC').replace(INVISIBLE, '').trim()
+const compact = text => plain(text).replace(/\s/g, '')
 const required = problem('required', 'Must not be empty.')
 
 export const languageSchema = z.object({ language: z.enum(LANGUAGES) })
@@ -22,7 +23,7 @@ export const languageSchema = z.object({ language: z.enum(LANGUAGES) })
 const mailAddress = z.email().max(254)
 
 const emailField = storableString
-  .overwrite(text => compact(text).toLowerCase().replaceAll('。', '.'))
+  .overwrite(text => plain(text).toLowerCase().replaceAll('。', '.'))
   .refine(Boolean, required)
   .refine(
     text => mailAddress.safeParse(text).success,
@@ -74,7 +75,9 @@ export const codeSchema = z.object({
 
 export const formatCode = code => `${code.slice(0, 4)} ${code.slice(4)}`
 
-export const handleKey = handle => handle.normalize('NFKC').toLowerCase()
+const tidyHandle = text => text.normalize('NFKC').trim().replace(/^@/, '')
+
+export const handleKey = handle => tidyHandle(handle).toLowerCase()
 
 const SERVICE_NAME = /dialglow|ダイ[アヤ]ルグロ[ーウ]|運営/u
 const STAFF_TITLE =
@@ -92,7 +95,7 @@ const mixesScripts = handle =>
 export const handleSchema = z.object({
   handle: z
     .string()
-    .overwrite(text => text.normalize('NFKC').trim().replace(/^@/, ''))
+    .overwrite(tidyHandle)
     .pipe(
       textField(HANDLE_LENGTH)
         .refine(

@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit'
+import { TimeoutError, withTimeout } from 'es-toolkit'
 import nodemailer from 'nodemailer'
 
 export function createSmtpMail({ url, from, timeoutMs }) {
@@ -9,9 +9,14 @@ export function createSmtpMail({ url, from, timeoutMs }) {
     greetingTimeout: timeoutMs,
     socketTimeout: timeoutMs
   })
+
   return {
-    // The timeouts above free the socket; this one also bounds a server that answers in a trickle.
-    send: ({ to, subject, text }) =>
-      withTimeout(() => transport.sendMail({ from, to: { address: to }, subject, text }), timeoutMs)
+    async send({ to, subject, text }) {
+      const message = { from, to: { address: to }, subject, text }
+      // The timeouts above free the socket. This one also bounds a server that answers in a trickle.
+      await withTimeout(() => transport.sendMail(message), timeoutMs).catch(error => {
+        throw error instanceof TimeoutError ? new DOMException('No answer', 'TimeoutError') : error
+      })
+    }
   }
 }

@@ -1,9 +1,9 @@
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  email text UNIQUE,
-  phone text UNIQUE,
+  email text,
+  phone text,
   handle text,
-  handle_key text UNIQUE,
+  handle_key text,
   language text NOT NULL DEFAULT 'en',
   role text NOT NULL DEFAULT 'listener' CHECK (role IN ('listener', 'operator')),
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'suspended', 'deleted')),
@@ -13,6 +13,11 @@ CREATE TABLE users (
   guidelines_accepted_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT now()
 );
+-- Someone who has just left can start afresh while their old account is still being erased.
+CREATE UNIQUE INDEX users_one_email ON users (email) WHERE status <> 'deleted';
+CREATE UNIQUE INDEX users_one_phone ON users (phone) WHERE status <> 'deleted';
+-- Partial, so that changing a handle does not lock the row against foreign-key checks.
+CREATE UNIQUE INDEX users_one_handle ON users (handle_key) WHERE handle_key IS NOT NULL;
 CREATE INDEX users_deleted ON users (id) WHERE status = 'deleted';
 CREATE INDEX users_suspended ON users (id) WHERE status = 'suspended';
 CREATE INDEX users_operators ON users (id) WHERE role = 'operator';
@@ -27,7 +32,7 @@ CREATE INDEX ON sessions (user_id);
 CREATE INDEX ON sessions (last_used_at);
 
 CREATE TABLE sign_in_codes (
-  id uuid PRIMARY KEY,
+  challenge_hash bytea PRIMARY KEY,
   email text,
   phone text,
   language text,
@@ -47,7 +52,7 @@ CREATE INDEX ON handle_holds (user_id);
 
 -- One row for each rolling window, so its row lock makes the limit hold across processes.
 CREATE TABLE rate_limits (
-  subject text NOT NULL,
+  subject text COLLATE "C" NOT NULL,
   kind text NOT NULL,
   hits timestamptz[] NOT NULL,
   last_granted integer NOT NULL,

@@ -6,8 +6,12 @@ import { notFound } from './http/errors.js'
 import { BODY_LIMIT_KB, sendError } from './http/sendError.js'
 import { loggerOptions } from './logging.js'
 import { access } from './plugins/access.js'
+import { admission } from './plugins/admission.js'
+import { builtApp } from './plugins/builtApp.js'
 import { database } from './plugins/database.js'
 import { jobQueue } from './plugins/jobQueue.js'
+import { openapi } from './plugins/openapi.js'
+import { securityHeaders } from './plugins/securityHeaders.js'
 import { validation } from './plugins/validation.js'
 import { readSettings } from './settings.js'
 
@@ -21,7 +25,14 @@ const domainFiles = matchFilter => ({
   forceESM: true
 })
 
-export async function buildServer({ databaseUrl, mail, sms, push, settings: given }) {
+export async function buildServer({
+  databaseUrl,
+  mail,
+  sms,
+  push,
+  browserApp = builtApp,
+  settings: given
+}) {
   const settings = { ...readSettings({}), ...given, databaseUrl }
   await migrate(databaseUrl)
 
@@ -32,6 +43,9 @@ export async function buildServer({ databaseUrl, mail, sms, push, settings: give
     requestTimeout: 30_000,
     // Loading every domain can take longer than the default on a starved machine.
     pluginTimeout: 120_000,
+    // The admission plugin answers while closing, and waits for open requests first.
+    return503OnClosing: false,
+    forceCloseConnections: true,
     frameworkErrors: sendError
   })
   app.decorate('settings', settings)
@@ -45,7 +59,11 @@ export async function buildServer({ databaseUrl, mail, sms, push, settings: give
   await app.register(database)
   await app.register(jobQueue)
   await app.register(validation)
+  await app.register(securityHeaders)
+  await app.register(admission)
   await app.register(access)
+  await app.register(openapi)
+  await app.register(browserApp)
 
   await app.register(autoload, domainFiles(/\/plugin\.js$/))
   await app.register(autoload, domainFiles(/\/(routes|\w+Routes|jobs)\.js$/))

@@ -1,7 +1,9 @@
 // A sender's own error may quote the address, and would carry it into logs and the job queue.
 export class DeliveryError extends Error {
-  constructor(channel, { code, responseCode, name }) {
+  constructor(channel, { name, code, command, responseCode }) {
     super(`Could not send ${channel}: ${[name, code, responseCode].filter(Boolean).join(' ')}`)
+    this.noSuchAddress = command === 'RCPT TO' && [550, 551, 553].includes(responseCode)
+    this.mayHaveArrived = name === 'TimeoutError' || code === 'ETIMEDOUT'
   }
 }
 
@@ -9,8 +11,10 @@ export async function deliver(app, { email, phone }, { subject, text }) {
   try {
     if (email) await app.mail?.send({ to: email, subject, text })
     else await app.sms?.send({ to: phone, text })
-  } catch (error) {
-    throw new DeliveryError(email ? 'mail' : 'a text', error)
+  } catch (cause) {
+    const error = new DeliveryError(email ? 'mail' : 'a text', cause)
+    app.log.warn(error.message)
+    throw error
   }
 }
 
@@ -20,5 +24,8 @@ export async function contactUser(app, userId, compose) {
     `SELECT email, phone, language FROM users WHERE id = $1 AND status <> 'deleted'`,
     [userId]
   )
-  if (user) await deliver(app, user, await compose(user.language))
+  if (!user) return
+  await deliver(app, user, await compose(user.language)).catch(error => {
+    if (!error.noSuchAddress) throw error
+  })
 }

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto'
 import DataLoader from 'dataloader'
 import { memoize } from 'es-toolkit'
 
+import { wakeAccount } from '../realtime/wake.js'
 import { sha256 } from './hash.js'
 import { USER_COLUMNS } from './user.js'
 
@@ -58,4 +59,9 @@ const loaderFor = memoize(
 
 export async function findSession(db, token) {
   return typeof token === 'string' ? loaderFor(db).load(token) : undefined
+}
+
+export async function endSession(tx, { id, sessionId }) {
+  await tx.query('DELETE FROM sessions WHERE id = $1', [sessionId])
+  await wakeAccount(tx, id)
 }

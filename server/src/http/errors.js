@@ -22,6 +22,9 @@ export const forbidden = (message = 'You are not allowed to do this.') =>
 
 export const unauthorized = () => new ApiError(401, 'unauthorized', 'Sign in to continue.')
 
+export const onboardingRequired = () =>
+  new ApiError(403, 'onboarding_required', 'Accept the guidelines, then choose a handle.')
+
 export const suspended = reason =>
   Object.assign(
     new ApiError(403, 'suspended', `Your account is suspended${reason ? `: ${reason}` : '.'}`),

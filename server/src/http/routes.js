@@ -1,6 +1,10 @@
 import { z } from 'zod'
 
-export default async function healthRoutes(app) {
+import { PAGE_ROUTE } from './schemas.js'
+
+export default async function frontRoutes(app) {
+  for (const path of ['/', '/app']) app.get(path, PAGE_ROUTE, (_, reply) => reply.redirect('/app/'))
+
   app.get(
     '/health',
     {

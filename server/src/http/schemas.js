@@ -11,3 +11,6 @@ export const pageQuery = z.object({
 export const listOf = schema => z.object({ items: z.array(schema), next: z.string().nullable() })
 
 export const noContent = z.null().describe('Done')
+
+// The options of a route that serves a browser, and is no part of the API.
+export const PAGE_ROUTE = { config: { access: 'guest' }, schema: { hide: true } }

@@ -35,5 +35,13 @@ export async function spend(tx, kind, subject, max) {
   if (refusal) throw refusal
 }
 
-export const forgetLimits = (tx, subjects) =>
-  tx.query('DELETE FROM rate_limits WHERE subject = ANY($1)', [subjects])
+// Gives back the latest spend, for work that failed after its transaction had committed.
+export const refund = (db, kind, subject) =>
+  db.query(
+    `UPDATE rate_limits SET hits = hits[:cardinality(hits) - 1] WHERE subject = $1 AND kind = $2`,
+    [subject, kind]
+  )
+
+// Forgets every window whose subject is, or begins with, the one given.
+export const forgetLimits = (tx, subject) =>
+  tx.query('DELETE FROM rate_limits WHERE starts_with(subject, $1)', [subject])

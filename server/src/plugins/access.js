@@ -1,7 +1,7 @@
 import fp from 'fastify-plugin'
 
 import { findSession, isOnboarded } from '../accounts/sessions.js'
-import { ApiError, forbidden, suspended, unauthorized } from '../http/errors.js'
+import { forbidden, onboardingRequired, suspended, unauthorized } from '../http/errors.js'
 
 const DEMANDS = {
   guest: {},
@@ -33,9 +33,7 @@ export const access = fp(async app => {
 
     const user = await findSession(app.db, bearerToken(request))
     if (!user) throw unauthorized()
-    if (demands.onboarded && !isOnboarded(user)) {
-      throw new ApiError(403, 'onboarding_required', 'Accept the guidelines and choose a handle.')
-    }
+    if (demands.onboarded && !isOnboarded(user)) throw onboardingRequired()
     if (demands.operator && user.role !== 'operator') throw forbidden()
     if (demands.active && user.status !== 'active') throw suspended(user.suspensionReason)
     request.user = user
