@@ -27,3 +27,10 @@ export const deviceInput = z.object({
   pushToken: z.string().regex(/^[\x21-\x7e]{1,1024}$/, 'Use 1 to 1024 ASCII characters.'),
   platform: z.enum(['ios', 'android', 'web'])
 })
+
+// What a system notification or a push carries, so that a press can open the right place. A
+// cancellation outlives its meetup, and then leads to the program.
+export function linksOf({ id, type, programId, episodeId, postId, meetupId, meetupTitle }) {
+  const links = { id, type, programId, episodeId, postId, meetupId: meetupTitle && meetupId }
+  return Object.fromEntries(Object.entries(links).filter(([, value]) => value))
+}

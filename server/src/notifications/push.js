@@ -1,4 +1,5 @@
-import { groupBy, pick, pickBy, withTimeout } from 'es-toolkit'
+import { linksOf } from '@dialglow/rules/notifications'
+import { groupBy, withTimeout } from 'es-toolkit'
 
 import { devicesToAlert } from './devices.js'
 import { readDelivery } from './read.js'
@@ -35,7 +36,6 @@ const WORDING = {
 }
 
 const SEND_TIMEOUT_MS = 10_000
-const DATA_KEYS = ['id', 'type', 'createdAt', 'programId', 'episodeId', 'postId', 'meetupId']
 
 export async function pushDelivery({ db, push, log }, deliveryId) {
   if (!push) return
@@ -52,7 +52,7 @@ export async function pushDelivery({ db, push, log }, deliveryId) {
               platform,
               title: notification.programName ?? 'Dialglow',
               body: WORDING[language][notification.type],
-              data: pickBy(pick(notification, DATA_KEYS), Boolean)
+              data: linksOf(notification)
             }),
           SEND_TIMEOUT_MS
         )

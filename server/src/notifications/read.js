@@ -32,7 +32,7 @@ export const notificationSchema = z.object({
   peopleCount: z.int(),
   count: z.int().describe('Posts or reactions in the group'),
   countCapped: z.boolean().describe('There are at least this many'),
-  emojiKeys: z.array(z.string()),
+  emojiKey: maybe.describe('The latest reaction'),
   meetupTitle: maybe.describe('Null once the meetup is hidden or gone'),
   meetupStartsAt: maybe,
   meetupTimeZone: maybe,
@@ -73,7 +73,7 @@ const DESCRIBE = {
       told.program_id, told.episode_id, told.meetup_id, told.request_id, grouped.post_id,
       program.name program_name, episode.air_date, episode.title episode_title, post.text post_text,
       ARRAY(SELECT (SELECT handle FROM users WHERE id = actor) FROM unnest(latest) actor) handles,
-      grouped.people_count, grouped.count, coalesce(grouped.emoji_keys, '{}') emoji_keys,
+      grouped.people_count, grouped.count, grouped.emoji_key,
       told.type = 'program_posts' AND grouped.count = $2::integer count_capped,
       meetup.title meetup_title, told.meetup_starts_at, told.meetup_time_zone,
       request.name request_name, request.reason request_reason
@@ -88,7 +88,7 @@ const DESCRIBE = {
       WITH members AS (${GROUP})
       SELECT count(*), count(DISTINCT actor_id) people_count,
         (array_agg(post_id ORDER BY seq))[1] post_id,
-        array_agg(DISTINCT emoji_key) FILTER (WHERE emoji_key IS NOT NULL) emoji_keys,
+        (array_agg(emoji_key ORDER BY created_at DESC))[1] emoji_key,
         ARRAY(SELECT actor_id FROM members GROUP BY 1 ORDER BY max(created_at) DESC LIMIT 2) latest
       FROM members) grouped
     WHERE ${SHOWN}

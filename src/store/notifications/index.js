@@ -1,0 +1,3 @@
+export * from './arrivals.js'
+export * from './notificationsApi.js'
+export * from './permissionApi.js'
