@@ -4,15 +4,24 @@ import { persistStore } from 'redux-persist'
 import { api } from './api/index.js'
 import { cacheSchema, cacheSlice } from './cache/index.js'
 import { keepQueries } from './cache/keepQueries.js'
+import { draftsSlice } from './drafts/draftsSlice.js'
+import { keepDrafts } from './drafts/keepDrafts.js'
+import { sendDrafts } from './drafts/sendDrafts.js'
+import { followPlayback } from './listening/followPlayback.js'
+import { listeningSlice } from './listening/listeningSlice.js'
 import { persisted } from './persisted.js'
 import { runtimeSlice, started } from './runtime/index.js'
 import { keepLinkUp } from './runtime/keepLinkUp.js'
 import { watchConnection } from './runtime/watchConnection.js'
 import { sessionSlice } from './session/index.js'
 import { settingsSlice } from './settings/index.js'
+import { followRooms } from './timeline/followRooms.js'
+import { hearRooms } from './timeline/hearRooms.js'
+import { tapsSlice } from './timeline/tapsSlice.js'
+import { timelineReducer } from './timeline/timelineReducer.js'
 import { createWorkers } from './workers.js'
 
-const WORKERS = [watchConnection, keepLinkUp, keepQueries]
+const WORKERS = [watchConnection, keepLinkUp, keepQueries, followRooms, hearRooms, keepDrafts, sendDrafts, followPlayback]
 
 // `stop` ends everything that the store does by itself, and resolves once its state is stored.
 export function createStore(services) {
@@ -24,6 +33,10 @@ export function createStore(services) {
       session: persisted(sessionSlice, storage),
       settings: persisted(settingsSlice, storage),
       cache: persisted(cacheSlice, storage, { schema: cacheSchema, throttle: 250 }),
+      listening: persisted(listeningSlice, storage),
+      drafts: draftsSlice.reducer,
+      timeline: timelineReducer,
+      taps: tapsSlice.reducer,
       runtime: runtimeSlice.reducer,
       api: api.reducer
     },

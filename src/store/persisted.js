@@ -2,6 +2,10 @@ import { createMigrate, persistReducer } from 'redux-persist'
 
 import { latestVersion, migrations } from './migrations.js'
 
+const KEY_PREFIX = 'dialglow:'
+
+export const storageKey = name => KEY_PREFIX + name
+
 // Each slice has a row of its own, so damage to one leaves the others whole. What doesn't fit
 // `schema` is dropped.
 export function persisted({ name, reducer }, storage, { schema, throttle } = {}) {
@@ -9,7 +13,7 @@ export function persisted({ name, reducer }, storage, { schema, throttle } = {})
   return persistReducer(
     {
       key: name,
-      keyPrefix: 'dialglow:',
+      keyPrefix: KEY_PREFIX,
       storage,
       throttle,
       version: latestVersion(name),

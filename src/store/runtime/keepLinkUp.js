@@ -12,7 +12,7 @@ import {
   selectStarted,
   started
 } from './runtimeSlice.js'
-import { cameToForeground, connectionDoubted } from './signals.js'
+import { cameToForeground, connectionDoubted, networkLost } from './signals.js'
 
 const linkRefused = createAction('runtime/linkRefused')
 const accountChanged = createAction('runtime/accountChanged')
@@ -27,11 +27,18 @@ export function keepLinkUp({ store: { dispatch, getState }, services: { link }, 
   function connect() {
     const token = selectLinkToken(getState())
     if (token) link.connect(token)
-    else link.disconnect()
+    else disconnect()
   }
 
-  listen({ predicate: changed(selectLinkToken), effect: connect })
-  listen({ matcher: isAnyOf(cameOnline, cameToForeground), effect: connect })
+  function disconnect() {
+    link.disconnect()
+    dispatch(linkClosed())
+  }
+
+  listen({ predicate: changed(selectLinkToken), effect: () => connect() })
+  listen({ matcher: isAnyOf(cameOnline, cameToForeground), effect: () => connect() })
+  // A socket on a network that has gone would look open until its ping timed out.
+  listen({ actionCreator: networkLost, effect: disconnect })
   listen({
     actionCreator: linkRefused,
     async effect(action, { cancelActiveListeners, delay }) {

@@ -4,7 +4,7 @@ import { setupListeners } from '@reduxjs/toolkit/query/react'
 import { backoffMs } from '../../tools/backoff.js'
 import { request } from '../api/request.js'
 import { cameOnline, selectOnline, wentOffline } from './runtimeSlice.js'
-import { cameToForeground, connectionDoubted } from './signals.js'
+import { cameToForeground, connectionDoubted, networkLost, wentToBackground } from './signals.js'
 
 // Online means that our server answers. What the device says of its network is only a hint.
 export function watchConnection({ store: { dispatch, getState }, services, listen, onStop }) {
@@ -32,11 +32,12 @@ export function watchConnection({ store: { dispatch, getState }, services, liste
   onStop(
     services.network.subscribe(connected => {
       if (connected !== online()) dispatch(connected ? connectionDoubted() : wentOffline())
+      if (!connected) dispatch(networkLost())
     })
   )
   onStop(
     services.foreground.subscribe(active => {
-      if (active) dispatch(cameToForeground())
+      dispatch(active ? cameToForeground() : wentToBackground())
     })
   )
 }

@@ -15,9 +15,7 @@ export const sessionSlice = createSlice({
     },
     signedIn: (state, { payload: { token, user } }) => ({ ...initialState, token, user }),
     userUpdated(state, { payload: user }) {
-      if (state.user?.id !== user.id) return
-      const view = Math.max(state.user.view ?? 0, user.view ?? 0)
-      Object.assign(state.user, user, { view })
+      if (state.user?.id === user.id) Object.assign(state.user, user)
     },
     signedOut: (state, { payload }) => ({ ...initialState, expired: payload?.expired ?? false })
   },

@@ -1,0 +1,10 @@
+export { discardDraft, queueDraft, retryDraft } from './draftActions.js'
+export { typingChanged } from './draftsSlice.js'
+export {
+  selectDraft,
+  selectDraftCount,
+  selectDraftHold,
+  selectDraftIds,
+  selectDrafts,
+  selectTyping
+} from './selectors.js'

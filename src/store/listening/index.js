@@ -1,0 +1,5 @@
+export * from './controls.js'
+export { forgetPlace } from './listeningSlice.js'
+export { SPEEDS } from './playback.js'
+export { selectContinueListening, selectMoment } from './selectors.js'
+export { usePlayback } from './usePlayback.js'

@@ -1,0 +1,13 @@
+export { placeChanged } from './actions.js'
+export { useGetHighlightsQuery, useGetMyPostsInfiniteQuery } from './endpoints.js'
+export { jumpTo, loadNewer, loadOlder, openTimeline, retryTimeline } from './pages.js'
+export {
+  selectListeners,
+  selectPlaceTime,
+  selectPost,
+  selectPostIds,
+  selectTimeline,
+  selectUnseenCount
+} from './selectors.js'
+export { useGetHeatmapQuery } from './useGetHeatmapQuery.js'
+export { closePoll, deletePost, toggleReaction, vote } from './writes.js'

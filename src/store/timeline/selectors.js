@@ -1,0 +1,75 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
+import { shallowEqual } from 'react-redux'
+
+import { isMuted } from '../../tools/mutedWords.js'
+import { selectUserId } from '../session/sessionSlice.js'
+import { selectMutedWords } from '../settings/index.js'
+import { bodyOf, postOf } from './changes.js'
+import { isAtEnd, newRoom, shownCount } from './room.js'
+import { withTaps } from './tapsSlice.js'
+
+const UNOPENED = newRoom({})
+
+export const selectOpenEpisodeIds = state => Object.keys(state.timeline)
+
+export const selectRoom = (state, episodeId) => state.timeline[episodeId] ?? UNOPENED
+
+const fromRoom = pick => (state, episodeId) => pick(selectRoom(state, episodeId))
+
+// Hands back an earlier result that is equal, for the few rooms that may be open at once.
+export const KEEPING_EQUAL_RESULTS = {
+  memoize: lruMemoize,
+  memoizeOptions: { maxSize: 8, resultEqualityCheck: shallowEqual }
+}
+
+export const selectTimeline = createSelector(
+  [selectRoom],
+  room => ({
+    status: room.status,
+    error: room.error,
+    along: room.stretch.along,
+    hasOlder: room.status === 'ready' && room.stretch.from !== -Infinity,
+    hasNewer: room.status === 'ready' && !isAtEnd(room),
+    paging: room.paging && !room.paging.inPlace ? room.paging.kind : null,
+    pagingError: room.pagingError,
+    target: room.target
+  }),
+  KEEPING_EQUAL_RESULTS
+)
+
+const hasMutedWord = weakMapMemoize(({ text }, mutedWords) => isMuted(text, mutedWords))
+
+export const selectPostIds = createSelector(
+  [fromRoom(room => room.list), fromRoom(shownCount), selectMutedWords, selectUserId],
+  (list, count, mutedWords, userId) =>
+    list
+      .slice(0, count)
+      .filter(post => post.authorId === userId || !hasMutedWord(post, mutedWords))
+      .map(post => post.id),
+  KEEPING_EQUAL_RESULTS
+)
+
+const shownPost = weakMapMemoize((entry, taps, hidesQuote) => {
+  const post = withTaps(postOf(entry), taps)
+  return hidesQuote ? { ...post, replyTo: null } : post
+})
+
+export function selectPost(state, episodeId, postId) {
+  const { entries, stretch, playhead } = selectRoom(state, episodeId)
+  const body = bodyOf(entries[postId])
+  if (!body) return undefined
+  const quote = body.replyTo
+  const spoils = () => stretch.along && (quote.moment ?? Infinity) > playhead
+  const hidesQuote = Boolean(quote) && (spoils() || hasMutedWord(quote, selectMutedWords(state)))
+  return shownPost(entries[postId], state.taps[postId], hidesQuote)
+}
+
+export const selectUnseenCount = fromRoom(room => room.unseen)
+
+export const selectListeners = fromRoom(room =>
+  room.liveOn === null ? null : (room.stats?.listeners ?? null)
+)
+
+export const selectPlaceTime = fromRoom(
+  room => (bodyOf(room.entries[room.placeId]) ?? room.list.at(-1))?.createdAt
+)
