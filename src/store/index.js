@@ -21,7 +21,16 @@ import { tapsSlice } from './timeline/tapsSlice.js'
 import { timelineReducer } from './timeline/timelineReducer.js'
 import { createWorkers } from './workers.js'
 
-const WORKERS = [watchConnection, keepLinkUp, keepQueries, followRooms, hearRooms, keepDrafts, sendDrafts, followPlayback]
+const WORKERS = [
+  watchConnection,
+  keepLinkUp,
+  keepQueries,
+  followRooms,
+  hearRooms,
+  keepDrafts,
+  sendDrafts,
+  followPlayback
+]
 
 // `stop` ends everything that the store does by itself, and resolves once its state is stored.
 export function createStore(services) {

@@ -20,8 +20,12 @@ export function accountRows(storage, kind, userId) {
   return {
     // A row that can't be read is left where it is, and doesn't keep the others from opening.
     async readAll() {
-      const results = await Promise.allSettled((await keys()).map(read))
-      return results.filter(({ value }) => value?.id).map(({ value }) => value)
+      const found = await keys()
+      const results = await Promise.allSettled(found.map(read))
+      return {
+        records: results.map(({ value }) => value).filter(record => record?.id),
+        has: id => found.includes(prefix + id)
+      }
     },
     write: record =>
       storage.setItem(prefix + record.id, JSON.stringify({ ...record, _persist: { version } })),

@@ -43,9 +43,9 @@ export const readDrafts =
     const stored = await rowsOf(before, storage).readAll()
     if (selectUserId(getState()) !== selectUserId(before)) return
 
-    const added = stored.filter(({ id }) => !selectDraft(before, id))
+    const added = stored.records.filter(({ id }) => !selectDraft(before, id))
     const goneIds = selectDrafts(before)
       .map(draft => draft.id)
-      .filter(id => selectIsSaved(before, id) && !stored.some(draft => draft.id === id))
+      .filter(id => selectIsSaved(before, id) && !stored.has(id))
     if (added.length + goneIds.length > 0) dispatch(draftsFound({ added, goneIds }))
   }

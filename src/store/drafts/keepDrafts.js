@@ -16,11 +16,16 @@ const openDrafts =
     const userId = selectUserId(getState())
     if (!userId) return
     await dispatch(readDrafts())
-    const typing = await accountRows(storage, 'typing', userId).readAll()
-    if (userId === selectUserId(getState())) dispatch(typingFound(typing))
+    const { records } = await accountRows(storage, 'typing', userId).readAll()
+    if (userId === selectUserId(getState())) dispatch(typingFound(records))
   }
 
-export function keepDrafts({ store: { dispatch, getState }, services: { storage }, listen, onStop }) {
+export function keepDrafts({
+  store: { dispatch, getState },
+  services: { storage },
+  listen,
+  onStop
+}) {
   const unwritten = new Map()
   const writeTyping = () => {
     const writes = [...unwritten.values()].map(write => write())
@@ -49,7 +54,7 @@ export function keepDrafts({ store: { dispatch, getState }, services: { storage 
   listen({
     actionCreator: signedOut,
     async effect({ payload }, { getOriginalState }) {
-      const userId = payload?.userId ?? selectUserId(getOriginalState())
+      const userId = selectUserId(getOriginalState())
       await writeTyping()
       if (payload?.expired) return
       for (const kind of ['draft', 'typing']) await accountRows(storage, kind, userId).removeAll()

@@ -35,8 +35,8 @@ export function keepLinkUp({ store: { dispatch, getState }, services: { link }, 
     dispatch(linkClosed())
   }
 
-  listen({ predicate: changed(selectLinkToken), effect: () => connect() })
-  listen({ matcher: isAnyOf(cameOnline, cameToForeground), effect: () => connect() })
+  listen({ predicate: changed(selectLinkToken), effect: connect })
+  listen({ matcher: isAnyOf(cameOnline, cameToForeground), effect: connect })
   // A socket on a network that has gone would look open until its ping timed out.
   listen({ actionCreator: networkLost, effect: disconnect })
   listen({

@@ -14,7 +14,10 @@ export const postChange = ({ version, reactionCounts, myReactions, poll, ...rest
   id: rest.id,
   version,
   parts: {
-    body: { ...rest, poll: poll && { id: poll.id, options: poll.options, closesAt: poll.closesAt } },
+    body: {
+      ...rest,
+      poll: poll && { id: poll.id, options: poll.options, closesAt: poll.closesAt }
+    },
     reactionCounts,
     myReactions,
     ...pollParts(poll)

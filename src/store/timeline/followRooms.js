@@ -54,7 +54,7 @@ export function followRooms({ store, persistor, services: { link }, listen, onSt
       return joined
     }
 
-    for (let failures = 0; isOpen(); ) {
+    for (let failures = 0; isOpen();) {
       // A jump that the reader asked for comes first, and may leave nothing to do.
       await until(listener, () => room().paging?.kind !== 'jump')
       const { nudges } = room()

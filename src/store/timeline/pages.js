@@ -85,12 +85,11 @@ export const reloadRoom = episodeId => async (dispatch, getState) => {
   return result.error?.status === 404 && at?.postId ? load(readAround()) : result
 }
 
-const extendRoom =
-  (kind, read, isWanted, inPlace) => episodeId => async (dispatch, getState) => {
-    const room = selectRoom(getState(), episodeId)
-    if (room.reload || room.paging || !isWanted(room)) return {}
-    return dispatch(loadPage(episodeId, read(room.stretch), { kind, inPlace }))
-  }
+const extendRoom = (kind, read, isWanted, inPlace) => episodeId => async (dispatch, getState) => {
+  const room = selectRoom(getState(), episodeId)
+  if (room.reload || room.paging || !isWanted(room)) return {}
+  return dispatch(loadPage(episodeId, read(room.stretch), { kind, inPlace }))
+}
 
 export const loadOlder = extendRoom('older', readOlder, room => room.stretch.from !== -Infinity)
 

@@ -87,7 +87,11 @@ const ROOM_REDUCERS = {
   },
 
   [actions.reloadWanted]: room =>
-    nudged(room, { view: null, recheck: null, reload: { inPlace: room.status === 'ready', ...room.reload } })
+    nudged(room, {
+      view: null,
+      recheck: null,
+      reload: { inPlace: room.status === 'ready', ...room.reload }
+    })
 }
 
 function openedRoom({ visit, at, copy }) {
