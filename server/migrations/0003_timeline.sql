@@ -25,7 +25,7 @@ CREATE TABLE posts (
     + (reaction_counts -> 'wow')::integer + (reaction_counts -> 'cry')::integer
     + (reaction_counts -> 'clap')::integer
   ) STORED,
-  created_at timestamptz NOT NULL DEFAULT now(),
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (episode_id, seq),
   UNIQUE (author_id, episode_id, client_id)
 );
@@ -35,17 +35,18 @@ CREATE INDEX posts_by_moment ON posts (episode_id, moment, seq) WHERE moment IS 
 CREATE INDEX posts_most_loved ON posts (episode_id, (moment / 300), reaction_total DESC, seq)
   WHERE status = 'visible' AND moment IS NOT NULL AND reaction_total > 0;
 CREATE INDEX posts_by_author ON posts (author_id, created_at, id);
-CREATE INDEX posts_by_program ON posts (program_id, created_at) WHERE status = 'visible';
 CREATE INDEX posts_replies ON posts (reply_to_id) WHERE reply_to_id IS NOT NULL;
+CREATE INDEX ON posts USING brin (created_at);
 
 CREATE TABLE reactions (
   post_id uuid NOT NULL REFERENCES posts,
   user_id uuid NOT NULL REFERENCES users,
   emoji_key text NOT NULL CHECK (emoji_key IN ('laugh', 'heart', 'wow', 'cry', 'clap')),
-  created_at timestamptz NOT NULL DEFAULT now(),
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (post_id, user_id, emoji_key)
 );
 CREATE INDEX ON reactions (user_id, post_id);
+CREATE INDEX ON reactions USING brin (created_at);
 
 CREATE TABLE polls (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -22,9 +22,34 @@ const inVisibleProgram = (viewer, record) => `EXISTS (
 export const episodeVisible = (viewer, episode) =>
   `(${episode}.status = 'visible' AND ${inVisibleProgram(viewer, episode)})`
 
+export const inVisibleEpisode = (viewer, post) => `(
+  SELECT ${episodeVisible(viewer, 'heard')} FROM episodes heard WHERE heard.id = ${post}.episode_id)`
+
+// Hidden from this viewer in particular, whatever has become of it for everyone.
+export const postHidden = (viewer, post) => `(NOT (
+  ${notHidden(viewer, 'user', `${post}.author_id`)} AND ${notHidden(viewer, 'post', `${post}.id`)}))`
+
 export const postVisible = (viewer, post) => `(${post}.status = 'visible'
   AND ${userVisible(viewer, `${post}.author_id`)} AND ${notHidden(viewer, 'post', `${post}.id`)})`
 
 export const meetupVisible = (viewer, meetup) => `(NOT ${meetup}.removed
   AND ${userVisible(viewer, `${meetup}.host_id`)} AND ${notHidden(viewer, 'meetup', `${meetup}.id`)}
   AND ${inVisibleProgram(viewer, meetup)})`
+
+// The same rules asked the other way round, for what many viewers share: a socket's batch, a total.
+
+const viewersKeptFrom = (targetType, targetId) => `SELECT viewer_id FROM hidden_targets
+  WHERE target_type = '${targetType}' AND target_id = ${targetId}`
+
+export const viewersKeptFromEpisode = episode => viewersKeptFrom('program', `${episode}.program_id`)
+
+export const viewersKeptFromPost = post => `${viewersKeptFrom('user', `${post}.author_id`)}
+  UNION ALL ${viewersKeptFrom('post', `${post}.id`)}`
+
+const targetsKeptFrom = (viewer, targetType) => `SELECT target_id FROM hidden_targets
+  WHERE viewer_id = ${viewer} AND target_type = '${targetType}'`
+
+export const postKeptFrom = (viewer, post) => `(
+  ${post}.id = ANY(ARRAY(${targetsKeptFrom(viewer, 'post')}))
+  OR ${post}.author_id = ANY(ARRAY(
+    ${targetsKeptFrom(viewer, 'user')} UNION ALL SELECT id FROM users WHERE status = 'deleted')))`

@@ -1,0 +1,13 @@
+// Sending costs about the same for each event and socket, whatever the event holds. So the fuller
+// a room, the fewer and larger its batches. Posts wait least, then counts, then the dial.
+import { clamp } from 'es-toolkit'
+
+export const paceFor = sockets => ({
+  postsMs: clamp(sockets / 30, 50, 500),
+  countsMs: sockets < 200 ? 0 : Math.max(Math.min(sockets / 3, 1000), sockets / 10),
+  statsMs: clamp(sockets, 1000, 4000)
+})
+
+// A room with more sockets than this on one process is served in sections, one after another.
+// Writes are answered in between, and the last listener gets news as fresh as the first.
+export const SECTION_SIZE = 1000

@@ -1,0 +1,6 @@
+export { readFeedChanges, readFeedHeads, readVoters } from './read/changes.js'
+export { readPosts, readPostsForReview } from './read/posts.js'
+export { postSchema } from './schemas.js'
+export { refreshLastPostAt } from './write/lastPost.js'
+export { episodeCorrected, recountEpisode } from './write/recount.js'
+export { episodesTouchedBy, eraseFromEpisode, removePosts, restorePosts } from './write/removal.js'

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto'
+
+import { keyBy, uniq } from 'es-toolkit'
+import { LRUCache } from 'lru-cache'
+
+import { notFound, suspended, unauthorized } from '../../http/errors.js'
+import { noteTimelineActivity } from '../../notifications/index.js'
+import { changeFeed } from './feed.js'
+import { pending } from './pending.js'
+import { addPosts } from './posts.js'
+import { createWriteQueue } from './queue.js'
+import { setReactions } from './reactions.js'
+import { castVotes } from './votes.js'
+
+const HOLD_WRITERS = {
+  name: 'hold-writers',
+  text: 'SELECT id, status, suspension_reason FROM users WHERE id = ANY($1) ORDER BY id FOR SHARE'
+}
+
+// A deletion, suspension or block changes the user's row, so it comes wholly before or wholly
+// after their write. Nothing can slip in behind the job that erases an account.
+async function holdWriters(tx, writes) {
+  const users = await tx.rows(HOLD_WRITERS, [uniq(writes.map(write => write.userId))])
+  const usersById = keyBy(users, user => user.id)
+  for (const write of writes) {
+    const user = usersById[write.userId]
+    if (user?.status === 'suspended') write.refusal = suspended(user.suspensionReason)
+    else if (user?.status !== 'active') write.refusal = unauthorized()
+  }
+}
+
+// Each step takes all the writes of its kind, so a commit costs a few statements whatever its size.
+async function commit(tx, episodeId, writes) {
+  await holdWriters(tx, writes)
+  await changeFeed(tx, episodeId, async feed => {
+    for (const step of [addPosts, setReactions, castVotes]) {
+      const own = pending(writes).filter(write => write.step === step)
+      if (own.length > 0) await step(tx, feed, own)
+    }
+    if (writes.some(write => write.isNews)) {
+      await noteTimelineActivity(tx, { episodeId, afterVersion: feed.episode.version })
+    }
+  })
+}
+
+// A post or poll never leaves its episode, so the answer can be kept.
+const episodeFinder = (db, sql) =>
+  new LRUCache({
+    max: 20_000,
+    async fetchMethod(id) {
+      const found = await db.row(sql, [id])
+      if (!found) throw notFound()
+      return found.episodeId
+    }
+  })
+
+export function createSharedCommits(db) {
+  const submit = createWriteQueue((episodeId, writes) =>
+    db.transaction(tx => commit(tx, episodeId, writes))
+  )
+  const episodeOfPost = episodeFinder(db, 'SELECT episode_id FROM posts WHERE id = $1')
+  const episodeOfPoll = episodeFinder(
+    db,
+    'SELECT episode_id FROM polls JOIN posts ON posts.id = polls.post_id WHERE polls.id = $1'
+  )
+
+  return {
+    post({ episodeId, userId, input }) {
+      const postId = randomUUID()
+      const key = `post ${userId} ${input.clientId ?? postId}`
+      return submit(episodeId, { ...input, step: addPosts, key, userId, postId })
+    },
+    async react({ postId, userId, emojiKey, wanted }) {
+      const key = `${emojiKey} ${userId} ${postId}`
+      const write = { step: setReactions, key, userId, postId, emojiKey, wanted }
+      return submit(await episodeOfPost.fetch(postId), write)
+    },
+    async vote({ pollId, userId, optionIndex }) {
+      const key = `vote ${userId} ${pollId}`
+      const write = { step: castVotes, key, userId, pollId, optionIndex }
+      return submit(await episodeOfPoll.fetch(pollId), write)
+    }
+  }
+}
