@@ -43,6 +43,12 @@ export const isLateNight = time => time >= '24:00'
 export const toLateNight = time => timeOf((minutesOf(time) % DAY_MINUTES) + DAY_MINUTES)
 export const toClockTime = time => timeOf(minutesOf(time) % DAY_MINUTES)
 
+// Today as listeners name it: in the small hours it is still yesterday.
+export function broadcastDay(instant, timeZone) {
+  const { date, time } = wallClock(instant, timeZone)
+  return isSmallHours(time) ? addDays(date, -1) : date
+}
+
 export const endOf = ({ startAt, durationMinutes }) =>
   startAt ? isoOf(millisecondsOf(startAt) + durationMinutes * MINUTE) : null
 

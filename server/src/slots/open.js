@@ -6,12 +6,14 @@ const HORIZON = `now() + interval '1 day'`
 const RESTING = `(follower_count = 0
   AND greatest(wanted_at, last_post_at) < now() - interval '4 weeks')`
 
-// A date counts as done if it ever had an episode: added by hand, moved since, or removed.
+// A broadcast is done if it ever had an episode: one moved since, one removed, or one added by
+// hand, perhaps as Sunday 01:00 for Saturday 25:00.
 const openEpisode = (tx, programId, { airDate, startTime, startAt, durationMinutes }) =>
   tx.query(
     `INSERT INTO episodes (program_id, air_date, slot_date, start_time, start_at, duration_minutes)
      SELECT $1, $2, $2, $3, $4, $5 WHERE NOT EXISTS (
-       SELECT FROM episodes WHERE program_id = $1 AND $2 IN (air_date, slot_date) AND NOT withdrawn)`,
+       SELECT FROM episodes
+       WHERE program_id = $1 AND NOT withdrawn AND ($2 IN (air_date, slot_date) OR start_at = $4))`,
     [programId, airDate, startTime, startAt, durationMinutes]
   )
 

@@ -33,6 +33,9 @@ export const episodesApi = api.enhanceEndpoints({ addTagTypes: ['Episode'] }).in
   })
 })
 
+export const showEpisode = episode =>
+  api.util.upsertQueryEntries([{ endpointName: 'getEpisode', arg: episode.id, value: episode }])
+
 export const {
   useListEpisodesInfiniteQuery,
   useGetEpisodeQuery,

@@ -4,7 +4,8 @@ import { api, pagedList } from '../api/index.js'
 
 const SHELF_LENGTH = 12
 const SEARCH_PAGE = 30
-const LISTS = { type: 'Program', id: 'lists' }
+const tag = id => ({ type: 'Program', id })
+const LISTS = tag('lists')
 const keepOnDevice = { extraOptions: { keepOnDevice: true } }
 
 // `list` is a section of Home, or 'following'.
@@ -13,7 +14,7 @@ const listCall = (list, query) =>
     ? { path: '/me/follows', query }
     : { path: '/programs', query: { section: list, ...query } }
 
-const showProgram = program =>
+export const showProgram = program =>
   programsApi.util.upsertQueryEntries([
     { endpointName: 'getProgram', arg: program.id, value: program }
   ])
@@ -44,7 +45,7 @@ export const programsApi = api
 
       getProgram: build.query({
         query: id => ({ path: `/programs/${encodeURIComponent(id)}` }),
-        providesTags: (program, error, id) => [{ type: 'Program', id }],
+        providesTags: (program, error, id) => [tag(id)],
         ...keepOnDevice
       }),
 
@@ -56,7 +57,7 @@ export const programsApi = api
 
       correctProgram: build.mutation({
         query: ({ id, ...body }) => ({ method: 'PATCH', path: `/programs/${id}`, body }),
-        invalidatesTags: saved => (saved ? [LISTS, 'Episode'] : []),
+        invalidatesTags: saved => (saved ? [LISTS, tag(saved.id), 'Episode'] : []),
         onQueryStarted: showWhenSaved
       }),
 
@@ -65,13 +66,17 @@ export const programsApi = api
           method: following ? 'PUT' : 'DELETE',
           path: `/programs/${id}/follow`
         }),
-        invalidatesTags: saved => (saved ? [LISTS] : []),
+        invalidatesTags: saved => (saved ? [LISTS, tag(saved.id)] : []),
         onQueryStarted: showWhenSaved
       })
     })
   })
 
-export const refreshProgramLists = () => programsApi.util.invalidateTags([LISTS])
+// Resolves when they have been read again.
+export const refreshProgramLists = () => dispatch => {
+  dispatch(api.util.invalidateTags([LISTS]))
+  return Promise.all(dispatch(api.util.getRunningQueriesThunk()))
+}
 
 export const {
   useGetShelfQuery,

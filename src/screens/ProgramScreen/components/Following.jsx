@@ -1,0 +1,58 @@
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useSetFollowingMutation } from '../../../store/programs/index.js'
+import { useStyles } from '../../../styles/index.js'
+import { Button, Text } from '../../../ui/index.js'
+import { useAttempt } from '../../components/useAttempt.js'
+
+// A tap shows at once. One request goes at a time, and the last tap wins.
+function useFollowToggle(program) {
+  const attempt = useAttempt()
+  const [setFollowing] = useSetFollowingMutation()
+  const [unconfirmed, setUnconfirmed] = useState()
+  const wanted = useRef(undefined)
+  const following = unconfirmed ?? program.following
+
+  async function toggle() {
+    const sending = wanted.current !== undefined
+    wanted.current = !following
+    setUnconfirmed(!following)
+    if (sending) return
+
+    let sent, accepted
+    do {
+      sent = wanted.current
+      accepted = await attempt(setFollowing({ id: program.id, following: sent }))
+    } while (accepted && sent !== wanted.current)
+    wanted.current = undefined
+    setUnconfirmed(undefined)
+  }
+
+  return [following, toggle]
+}
+
+export function Following({ program }) {
+  const { t } = useTranslation()
+  const styles = useStyles(makeStyles)
+  const [following, toggle] = useFollowToggle(program)
+  const count = program.followerCount + Number(following) - Number(program.following)
+
+  return (
+    <>
+      <Text variant="bodyMedium" quiet>
+        {t('program.followers', { count })}
+      </Text>
+      <Button
+        mode={following ? 'tonal' : 'contained'}
+        icon={following ? 'check' : 'plus'}
+        onPress={toggle}
+        style={styles.button}
+      >
+        {t(following ? 'program.following' : 'program.follow')}
+      </Button>
+    </>
+  )
+}
+
+const makeStyles = ({ space }) => ({ button: { alignSelf: 'flex-start', marginTop: space } })
