@@ -1,18 +1,13 @@
 import { notify } from '../notifications/index.js'
 
-// Ends a request and tells its voters. False if it was no longer open, so they are told only once.
 export async function closeRequest(tx, requestId, { status, programId, reason, actorId }) {
-  const { rowCount } = await tx.query(
-    `UPDATE program_requests SET status = $2, program_id = $3, reason = $4
-     WHERE id = $1 AND status = 'open'`,
+  await tx.query(
+    'UPDATE program_requests SET status = $2, program_id = $3, reason = $4 WHERE id = $1',
     [requestId, status, programId, reason || null]
   )
-  if (rowCount === 0) return false
-
   const voters = await tx.rows('SELECT user_id FROM request_votes WHERE request_id = $1', [
     requestId
   ])
   const userIds = voters.map(voter => voter.userId)
   await notify(tx, { userIds, type: `request_${status}`, requestId, programId, actorId })
-  return true
 }

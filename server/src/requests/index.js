@@ -23,10 +23,12 @@ export async function eraseFromRequests(tx, userId) {
      ORDER BY id FOR UPDATE`,
     [userId]
   )
-  const ids = requests.map(request => request.id)
-  await tx.query('DELETE FROM request_votes WHERE user_id = $1', [userId])
-  await tx.query('UPDATE program_requests SET vote_count = vote_count - 1 WHERE id = ANY($1)', [
-    ids
+  await tx.query(
+    `WITH withdrawn AS (DELETE FROM request_votes WHERE user_id = $1 RETURNING request_id)
+     UPDATE program_requests SET vote_count = vote_count - 1 FROM withdrawn WHERE id = request_id`,
+    [userId]
+  )
+  await tx.query('DELETE FROM program_requests WHERE id = ANY($1) AND vote_count = 0', [
+    requests.map(request => request.id)
   ])
-  await tx.query('DELETE FROM program_requests WHERE id = ANY($1) AND vote_count = 0', [ids])
 }
