@@ -1,6 +1,7 @@
 import { startOf } from '@dialglow/rules/episodes'
 
 import { wakeEpisodeRecord } from '../realtime/wake.js'
+import { episodeCorrected } from '../timeline/index.js'
 
 export const lockEpisodes = (tx, programId) =>
   tx.rows(
@@ -21,5 +22,6 @@ export async function rewriteEpisode(tx, before, changes, timeZone) {
      WHERE id = $1`,
     [id, airDate, title, startTime, startAt, durationMinutes, status, withdrawn]
   )
-  await wakeEpisodeRecord(tx, id)
+  const retimed = startAt !== before.startAt || durationMinutes !== before.durationMinutes
+  await (retimed ? episodeCorrected(tx, id) : wakeEpisodeRecord(tx, id))
 }

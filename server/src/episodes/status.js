@@ -1,5 +1,6 @@
 import { lockSchedule } from '../programs/locks.js'
 import { wakeEpisodeRecord } from '../realtime/wake.js'
+import { refreshLastPostAt } from '../timeline/index.js'
 import { readEpisode, refuseTakenDate } from './queries.js'
 
 // Removes or restores an episode, and says whether that changed anything.
@@ -14,6 +15,7 @@ export async function setEpisodeStatus(tx, id, status) {
     [id, status]
   )
   if (rowCount === 0) return false
+  await refreshLastPostAt(tx, episode.programId)
   await wakeEpisodeRecord(tx, id)
   return true
 }

@@ -1,9 +1,11 @@
 import { nameKey, searchKey } from '@dialglow/rules/names'
 import { isEqual } from 'es-toolkit'
 
+import { findArtworkUrl } from '../artwork/index.js'
 import { lockEpisodes, rewriteEpisode } from '../episodes/rewrite.js'
 import { forbidden } from '../http/errors.js'
 import { logAction } from '../moderation/log.js'
+import { settleRequest } from '../requests/index.js'
 import { followSlot } from '../slots/follow.js'
 import { startSlot } from '../slots/open.js'
 import { lockName, lockSchedule } from './locks.js'
@@ -20,7 +22,10 @@ export async function correctProgram(tx, viewerId, id, { allowSimilar, useArtwor
   const changed = (...fields) => fields.some(field => !isEqual(before[field], after[field]))
   const { name, genre, dayNote, timeZone, slot } = after
 
-  if (changed('name')) await claimName(tx, viewerId, name, id)
+  if (changed('name')) {
+    await claimName(tx, viewerId, name, id)
+    await settleRequest(tx, after)
+  }
   if (!allowSimilar && searchKey(name) !== searchKey(before.name)) {
     await warnOfSimilarName(tx, viewerId, name, id)
   }
@@ -33,7 +38,8 @@ export async function correctProgram(tx, viewerId, id, { allowSimilar, useArtwor
     }
   }
 
-  const artworkUrl = useArtwork === false ? null : before.artworkUrl
+  const offered = useArtwork ? await findArtworkUrl(tx, nameKey(name)) : null
+  const artworkUrl = useArtwork === false ? null : (offered ?? before.artworkUrl)
   await tx.query(
     `UPDATE programs SET name = $2, name_normalized = $3, name_loose = $4, genre = $5,
        day_note = $6, time_zone = $7, slot = $8, artwork_url = $9
@@ -42,7 +48,6 @@ export async function correctProgram(tx, viewerId, id, { allowSimilar, useArtwor
   )
   if (slot && changed('slot', 'timeZone')) await startSlot(tx, id)
 
-  const program = await getProgram(tx, viewerId, id)
   if (viewerId !== before.creatorId) {
     await logAction(tx, {
       operatorId: viewerId,
@@ -51,5 +56,5 @@ export async function correctProgram(tx, viewerId, id, { allowSimilar, useArtwor
       targetId: id
     })
   }
-  return program
+  return getProgram(tx, viewerId, id)
 }

@@ -1,13 +1,16 @@
 import { nameKey, searchKey } from '@dialglow/rules/names'
 
+import { findArtworkUrl } from '../artwork/index.js'
+import { settleRequest } from '../requests/index.js'
 import { startSlot } from '../slots/open.js'
 import { claimName } from './namesakes.js'
 import { getProgram } from './queries.js'
 
 // `creatorId` is null for a program that belongs to nobody.
 export async function createProgram(tx, fields, creatorId) {
-  const { name, genre, dayNote = '', timeZone = 'UTC', slot, artworkUrl } = fields
+  const { name, genre, dayNote = '', timeZone = 'UTC', slot, useArtwork } = fields
   await claimName(tx, creatorId, name)
+  const artworkUrl = useArtwork ? await findArtworkUrl(tx, nameKey(name)) : null
   const { id } = await tx.row(
     `INSERT INTO programs
        (name, name_normalized, name_loose, genre, day_note, time_zone, slot, artwork_url, creator_id)
@@ -16,5 +19,6 @@ export async function createProgram(tx, fields, creatorId) {
   )
   const program = await getProgram(tx, creatorId, id)
   if (slot) await startSlot(tx, id)
+  await settleRequest(tx, program)
   return program
 }

@@ -1,5 +1,6 @@
 import { lockEpisodes } from '../episodes/rewrite.js'
 import { wakeEpisodeRecord } from '../realtime/wake.js'
+import { settleRequest } from '../requests/index.js'
 import { lockSchedule } from './locks.js'
 import { claimName } from './namesakes.js'
 
@@ -8,6 +9,7 @@ export async function setProgramStatus(tx, id, status) {
   if (status === 'visible') {
     const { name } = await tx.row('SELECT name FROM programs WHERE id = $1', [id])
     await claimName(tx, null, name, id)
+    await settleRequest(tx, { id, name })
   }
   await lockSchedule(tx, id)
   const episodes = await lockEpisodes(tx, id)

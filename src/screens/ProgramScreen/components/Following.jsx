@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next'
 
 import { useSetFollowingMutation } from '../../../store/programs/index.js'
 import { useStyles } from '../../../styles/index.js'
-import { Button, Text } from '../../../ui/index.js'
-import { useAttempt } from '../../components/useAttempt.js'
+import { Button, Text, useErrorMessage, useToast } from '../../../ui/index.js'
 
 // A tap shows at once. One request goes at a time, and the last tap wins.
 function useFollowToggle(program) {
-  const attempt = useAttempt()
+  const toast = useToast()
+  const errorMessage = useErrorMessage()
   const [setFollowing] = useSetFollowingMutation()
   const [unconfirmed, setUnconfirmed] = useState()
   const wanted = useRef(undefined)
@@ -20,13 +20,14 @@ function useFollowToggle(program) {
     setUnconfirmed(!following)
     if (sending) return
 
-    let sent, accepted
+    let sent, answer
     do {
       sent = wanted.current
-      accepted = await attempt(setFollowing({ id: program.id, following: sent }))
-    } while (accepted && sent !== wanted.current)
+      answer = await setFollowing({ id: program.id, following: sent })
+    } while (!answer.error && sent !== wanted.current)
     wanted.current = undefined
     setUnconfirmed(undefined)
+    if (answer.error) toast(errorMessage(answer.error))
   }
 
   return [following, toggle]
