@@ -10,6 +10,7 @@ const CONVENTIONS = {
     locale: enGB,
     day: 'EEE d MMM',
     longDay: 'EEEE d MMMM',
+    monthAndYear: 'MMM y',
     withYear: day => `${day} y`,
     withTime: day => `${day}, H:mm`,
     units: [
@@ -21,6 +22,7 @@ const CONVENTIONS = {
     locale: ja,
     day: 'M月d日(EEE)',
     longDay: 'M月d日 EEEE',
+    monthAndYear: 'y年M月',
     withYear: day => `y年${day}`,
     withTime: day => `${day} H:mm`,
     units: [
@@ -67,9 +69,11 @@ export function createFormat(language, t) {
 
   return {
     language,
+    locale: locale.code,
     day,
     longDay: writeDay(patterns.longDay),
     month: write('MMM'),
+    monthAndYear: write(patterns.monthAndYear),
     weekday: write('EEE'),
     time: write('H:mm'),
     dateTime: (value, zone) => write(withTime(dated(patterns.day, value, zone)))(value, zone),

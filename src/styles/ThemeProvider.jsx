@@ -25,3 +25,12 @@ export function ThemeProvider({ scheme, textSize, children }) {
     </ThemeContext>
   )
 }
+
+// For a screen with no top bar: it is dark in both themes, as the status bar's light text needs.
+export function AtNight({ children }) {
+  return (
+    <ThemeProvider scheme="dark" textSize={useTheme().textSize}>
+      {children}
+    </ThemeProvider>
+  )
+}

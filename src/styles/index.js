@@ -1,4 +1,4 @@
 export { tintFor } from './colors.js'
 export { COLUMN_WIDTH, TEXT_SCALES, TOUCH_TARGET } from './theme.js'
-export { ThemeProvider, useTheme } from './ThemeProvider.jsx'
+export { AtNight, ThemeProvider, useTheme } from './ThemeProvider.jsx'
 export { useStyles } from './useStyles.js'

@@ -17,6 +17,7 @@ export function buildTheme({ dark, textSize, reducedMotion }) {
     colors: dark ? darkColors : lightColors,
     fonts: scaledFonts(textScale),
     faces,
+    textSize,
     textScale,
     reducedMotion,
     // Gaps grow far more slowly than text, or large text would have no room left on a small phone.

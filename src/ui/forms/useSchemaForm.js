@@ -6,8 +6,12 @@ import { get, set, useForm } from 'react-hook-form'
 import { useErrorMessage, useProblemMessage } from '../messages.js'
 
 // A form that is checked by the same schema as its route. `toInput` maps the fields to what the
-// schema takes, where they differ.
-export function useSchemaForm(schema, defaultValues, { toInput = identity } = {}) {
+// schema takes, where they differ. `fieldOfError` names the field that an error's code is about.
+export function useSchemaForm(
+  schema,
+  defaultValues,
+  { toInput = identity, fieldOfError = {} } = {}
+) {
   const errorMessage = useErrorMessage()
   const problemMessage = useProblemMessage()
   const fieldError = problem => ({ type: problem.rule, message: problemMessage(problem) })
@@ -23,6 +27,10 @@ export function useSchemaForm(schema, defaultValues, { toInput = identity } = {}
   const form = useForm({ defaultValues, resolver })
 
   const showRefusal = error => {
+    const blamed = fieldOfError[error.code]
+    if (blamed)
+      return form.setError(blamed, { message: errorMessage(error) }, { shouldFocus: true })
+
     const placed = Object.entries(error.problems ?? {}).filter(
       ([field]) => get(form.getValues(), field) !== undefined
     )

@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Dialglow</title>
+    <link rel="icon" href="data:," />
+    <script type="module" src="/main.js"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,4 @@
+import { createPhoneServices } from './platform/phone/services.js'
+import { start } from './platform/phone/start.jsx'
+
+start(createPhoneServices())

@@ -1,0 +1,4 @@
+export * from './accountApi.js'
+export * from './liveCode.js'
+export * from './shareLanguage.js'
+export * from './signOut.js'
