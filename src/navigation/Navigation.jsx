@@ -8,6 +8,7 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
+import { NotificationBridge } from '../screens/NotificationsScreen/components/NotificationBridge.jsx'
 import { useServices } from '../services/ServicesContext.js'
 import { selectLiveCode } from '../store/account/index.js'
 import { selectUser } from '../store/session/index.js'
@@ -83,6 +84,7 @@ export function Navigation({ restarted }) {
       onUnhandledAction={openTab}
     >
       <RootStack routes={routes} />
+      {stage === 'member' && <NotificationBridge />}
     </NavigationContainer>
   )
 }

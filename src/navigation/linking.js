@@ -38,15 +38,17 @@ export function createLinking(routes, serverUrl) {
       ...screensOf(stacked)
     }
   }
+  const start = {
+    routes: [{ name: first, state: tabs[0] && { routes: [{ name: tabs[0].name }] } }]
+  }
 
   return {
     prefixes: [SCHEME, serverUrl].filter(Boolean),
     config,
     getStateFromPath(address) {
       const place = placeOf(address)
-      const outgrown = first === TABS && leadsTo(onboarding, place)
-      const state = stateOf(outgrown ? '' : place, config) ?? stateOf('not-found', config)
-      return state ?? { routes: [{ name: first }] }
+      if (place === '' || (first === TABS && leadsTo(onboarding, place))) return start
+      return stateOf(place, config) ?? stateOf('not-found', config) ?? start
     },
     // Home is at /app/, with its slash.
     getPathFromState: state => `/${BASE}/${placeOf(getPathFromState(state, config))}`

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectUser } from '../../store/session/index.js'
-import { ListRow, Notice } from '../../ui/index.js'
+import { Card, ListRow, Notice } from '../../ui/index.js'
+import { ModeratorEntry } from '../components/ModeratorEntry.jsx'
 import { Screen } from '../components/Screen.jsx'
+import { PermissionHint } from '../NotificationsScreen/components/PermissionHint.jsx'
 import { Group } from './components/Group.jsx'
 import { ProfileCard } from './components/ProfileCard.jsx'
 import { SettingsRows } from './components/SettingsRows.jsx'
@@ -32,6 +34,12 @@ export function MyPageScreen({ navigation }) {
             }
           ]}
         />
+      )}
+      <PermissionHint />
+      {user.role === 'operator' && user.status === 'active' && (
+        <Card flush>
+          <ModeratorEntry />
+        </Card>
       )}
 
       <Group title={t('myPage.activity')}>
