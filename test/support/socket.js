@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict'
 import { once } from 'node:events'
 
 import { io } from 'socket.io-client'
@@ -35,4 +36,11 @@ export async function openSocket(url, token) {
     join: episodeId => socket.emitWithAck('episode:join', { episodeId }),
     leave: episodeId => socket.emitWithAck('episode:leave', { episodeId })
   }
+}
+
+// A listener's socket on one server process, in an episode's room.
+export async function tuneIn({ url }, { token }, episode) {
+  const radio = await openSocket(url, token)
+  assert.deepEqual(await radio.join(episode.id), {})
+  return radio
 }

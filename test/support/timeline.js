@@ -40,3 +40,13 @@ export const vote = (listener, post, optionIndex) =>
   listener.post(`/polls/${post.poll.id}/vote`, { optionIndex })
 
 export const textsOf = ({ items }) => items.map(post => post.text)
+
+// A new episode, and three listeners who have not met.
+export async function openShow(server, options) {
+  const [ann, bob, cy] = await server.listeners(3)
+  return { show: await addEpisode(server.db, options), ann, bob, cy }
+}
+
+export const withPoll = (duration = 'open') => ({
+  poll: { options: ['Tea', 'Coffee', 'Milk'], duration }
+})

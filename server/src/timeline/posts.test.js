@@ -5,17 +5,19 @@ import { after, before, describe, it } from 'node:test'
 import { NO_REACTIONS, pageCursor } from '@dialglow/rules/posts'
 
 import { startServer } from '../../../test/support/server.js'
-import { addEpisode, react, textsOf, unreact, vote } from '../../../test/support/timeline.js'
+import {
+  addEpisode,
+  openShow,
+  react,
+  textsOf,
+  unreact,
+  vote
+} from '../../../test/support/timeline.js'
 import { episodeCorrected, readPostsForReview, removePosts, restorePosts } from './index.js'
 
 let server
 before(async () => (server = await startServer()))
 after(() => server.close())
-
-async function openShow(options) {
-  const [ann, bob, cy] = await server.listeners(3)
-  return { show: await addEpisode(server.db, options), ann, bob, cy }
-}
 
 async function postAll(show, author, texts) {
   const posts = []
@@ -28,7 +30,7 @@ const refusalOf = ({ status, body }) => [status, body.error.code]
 
 describe('posting', () => {
   it('puts a post in its own episode, and in no other', async () => {
-    const { show, ann, bob } = await openShow()
+    const { show, ann, bob } = await openShow(server)
     const other = await addEpisode(server.db)
     const post = await show.post(ann, '  <b>Hello</b> "night"\\ \r\nowls ')
 
@@ -41,7 +43,7 @@ describe('posting', () => {
   })
 
   it('takes 280 families, flags or keycaps, and not 281', async () => {
-    const { show, ann } = await openShow()
+    const { show, ann } = await openShow(server)
     for (const emoji of ['👨‍👩‍👧‍👦', '🇯🇵', '🏴󠁧󠁢󠁷󠁬󠁳󠁿', '1️⃣']) {
       assert.equal((await show.post(ann, emoji.repeat(280))).text, emoji.repeat(280))
       const { status, body } = await ann.post(`${show.path}/posts`, { text: emoji.repeat(281) })
@@ -50,7 +52,7 @@ describe('posting', () => {
   })
 
   it('names the field that is wrong', async () => {
-    const { show, ann } = await openShow()
+    const { show, ann } = await openShow(server)
     const poll = (options, duration = '1h') => ({ poll: { options, duration } })
     for (const [field, input] of [
       ['text', { text: ' \u200b ' }],
@@ -70,7 +72,7 @@ describe('posting', () => {
   })
 
   it('answers a repeated clientId with the first post, even over the limit or once deleted', async () => {
-    const { show, ann } = await openShow()
+    const { show, ann } = await openShow(server)
     const clientId = randomUUID()
     const first = await show.post(ann, 'Once', { clientId })
     await postAll(show, ann, '123456789')
@@ -89,7 +91,7 @@ describe('posting', () => {
   })
 
   it('quotes a parent until its author deletes it', async () => {
-    const { show, ann, bob } = await openShow()
+    const { show, ann, bob } = await openShow(server)
     const parent = await show.post(ann, 'Who was that?')
     const reply = await show.post(bob, 'No idea', { replyToId: parent.id })
     const { id, text, moment } = parent
@@ -108,7 +110,7 @@ describe('posting', () => {
   })
 
   it('refuses a reply across episodes, and anything in an episode that is gone', async () => {
-    const { show, ann } = await openShow()
+    const { show, ann } = await openShow(server)
     const other = await addEpisode(server.db)
     const post = await show.post(ann, 'Here', { poll: { options: ['a', 'b'], duration: 'open' } })
     const across = await ann.post(`${other.path}/posts`, { text: 'There', replyToId: post.id })
@@ -128,7 +130,7 @@ describe('posting', () => {
   })
 
   it('shows a removed post to its author alone, without its words, until it is restored', async () => {
-    const { show, ann, bob } = await openShow()
+    const { show, ann, bob } = await openShow(server)
     const post = await show.post(ann, 'Too much')
     await show.post(bob, 'Quoting', { replyToId: post.id })
     assert.deepEqual(await inTransaction(removePosts, [post.id]), [post.id])
@@ -148,7 +150,7 @@ describe('posting', () => {
   })
 
   it('lists your own posts, newest first, with where they are', async () => {
-    const { show, ann, bob } = await openShow()
+    const { show, ann, bob } = await openShow(server)
     const posts = await postAll(show, ann, 'abcd')
     await show.post(bob, 'Not mine')
     await ann.delete(`/posts/${posts[2].id}`)
@@ -162,7 +164,7 @@ describe('posting', () => {
 
 describe('reacting', () => {
   it('holds one of each emoji for each listener, however often it is sent', async () => {
-    const { show, ann, bob } = await openShow()
+    const { show, ann, bob } = await openShow(server)
     const post = await show.post(ann, 'Ha')
     await react(ann, post)
     await react(bob, post, 'clap')
@@ -180,7 +182,7 @@ describe('reacting', () => {
   })
 
   it('refuses the 121st in a minute, but still takes one back', async () => {
-    const { show, ann, bob, cy } = await openShow()
+    const { show, ann, bob, cy } = await openShow(server)
     const posts = await Promise.all([ann, bob, cy].map(by => postAll(show, by, '123456789')))
     const taps = posts.flat().flatMap(post => Object.keys(NO_REACTIONS).map(key => [post, key]))
     const replies = await Promise.all(taps.map(tap => react(ann, ...tap)))
@@ -193,7 +195,7 @@ describe('reacting', () => {
 
 describe('reading', () => {
   it('pages back and forward without a gap or a repeat', async () => {
-    const { show, ann } = await openShow()
+    const { show, ann } = await openShow(server)
     const posts = await postAll(show, ann, 'abcde')
     const page = query => show.read(ann, { limit: 2, ...query })
     const shape = each => [each.older !== null, textsOf(each).join(''), each.newer !== null]
@@ -214,7 +216,7 @@ describe('reading', () => {
   })
 
   it('opens at the first post of a bucket, or the nearest to an empty one, or a given post', async () => {
-    const { show, ann } = await openShow({ startedAgo: '3 hours' })
+    const { show, ann } = await openShow(server, { startedAgo: '3 hours' })
     const posts = await postAll(show, ann, ['0', '9', '14', '60', '61'])
     await server.db.query(
       `UPDATE posts SET created_at = $2::timestamptz + text::integer * interval '1 minute'
@@ -238,7 +240,7 @@ describe('reading', () => {
   })
 
   it('catches up from a cursor in steps, each post once and as it is now', async () => {
-    const { show, ann } = await openShow()
+    const { show, ann } = await openShow(server)
     const { cursor } = await show.read(ann)
     const posts = await postAll(show, ann, 'abc')
     await react(ann, posts[0])
@@ -252,7 +254,7 @@ describe('reading', () => {
   })
 
   it('names a malformed cursor, time or moment', async () => {
-    const { show, ann } = await openShow()
+    const { show, ann } = await openShow(server)
     for (const [field, query] of [
       ['since', 'since=abc'],
       ['since', 'since=5'],
@@ -278,7 +280,7 @@ describe('reading', () => {
 
 describe('moments', () => {
   it('gives a live post the second it was posted, and one after the show none', async () => {
-    const { show, ann } = await openShow()
+    const { show, ann } = await openShow(server)
     const live = await show.post(ann, 'Now')
     const second = Math.floor((Date.parse(live.createdAt) - Date.parse(show.startAt)) / 1000)
     assert.deepEqual([live.moment, live.listenedLater], [second, false])
@@ -290,7 +292,7 @@ describe('moments', () => {
   })
 
   it('lists a stretch of the show by moment, onward or back', async () => {
-    const { show, ann } = await openShow({ startedAgo: '1 day' })
+    const { show, ann } = await openShow(server, { startedAgo: '1 day' })
     for (const [text, moment] of Object.entries({ d: 751, b: 750, a: 749, c: 750, e: 752 })) {
       await show.post(ann, text, { moment })
     }
@@ -309,7 +311,7 @@ describe('moments', () => {
   })
 
   it('moves live posts with a corrected start, and leaves a late listener’s where it was', async () => {
-    const { show, ann } = await openShow()
+    const { show, ann } = await openShow(server)
     const live = await show.post(ann, 'Live')
     await show.post(ann, 'From a tunnel', { moment: 100, listenedLater: false })
     await show.post(ann, 'Along', { moment: 100, listenedLater: true })
@@ -339,7 +341,7 @@ describe('polls', () => {
     ])
 
   it('shows results after your one vote, which cannot be changed', async () => {
-    const { show, ann, bob } = await openShow()
+    const { show, ann, bob } = await openShow(server)
     const post = await ask(show, ann, '24h')
     assert.deepEqual(post.poll.options, ['Tea', 'NULL', '"{a,b}"'])
     assert.equal(Date.parse(post.poll.closesAt) - Date.parse(post.createdAt), 24 * 3_600_000)
@@ -354,7 +356,7 @@ describe('polls', () => {
   })
 
   it('takes a vote before closesAt and none from then on, without waiting for the job', async () => {
-    const { show, ann, bob } = await openShow()
+    const { show, ann, bob } = await openShow(server)
     const post = await ask(show, ann, '1h')
     await moveClose(post, '1 minute')
     assert.equal((await vote(ann, post, 2)).status, 200)
@@ -366,7 +368,7 @@ describe('polls', () => {
   })
 
   it('puts a timed poll’s closing in the feed when its hour is up', async () => {
-    const { show, ann, bob } = await openShow()
+    const { show, ann, bob } = await openShow(server)
     const [hourly, deleted] = [await ask(show, ann, '1h'), await ask(show, ann, '1h')]
     await ask(show, ann, '24h')
     await ann.delete(`/posts/${deleted.id}`)
@@ -381,7 +383,7 @@ describe('polls', () => {
   })
 
   it('lets only its author close an open poll', async () => {
-    const { show, ann, bob } = await openShow()
+    const { show, ann, bob } = await openShow(server)
     const post = await ask(show, ann, 'open')
     const close = listener => listener.post(`/polls/${post.poll.id}/close`)
     assert.deepEqual(refusalOf(await close(bob)), [403, 'forbidden'])
