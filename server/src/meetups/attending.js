@@ -1,8 +1,9 @@
 import { seatsLeft } from '@dialglow/rules/meetups'
 
+import { lockWriter } from '../accounts/index.js'
 import { ApiError, forbidden, notFound } from '../http/errors.js'
 import { notify } from '../notifications/index.js'
-import { holdActiveAccount, holdMeetup, requireHost, requirePlanned } from './guards.js'
+import { holdMeetup, requireHost, requirePlanned } from './guards.js'
 import { findMeetup, readMeetup } from './read.js'
 import { lockMeetups, takeSeat, vacateSeat } from './seats.js'
 
@@ -13,7 +14,7 @@ const findSeat = (tx, meetupId, userId) =>
   tx.row('SELECT status FROM attendances WHERE meetup_id = $1 AND user_id = $2', [meetupId, userId])
 
 export async function joinMeetup(tx, user, id) {
-  await holdActiveAccount(tx, user.id)
+  await lockWriter(tx, user.id)
   const meetup = await holdMeetup(tx, user.id, id)
   requirePlanned(meetup)
   if (meetup.attending) return meetup

@@ -1,15 +1,6 @@
-import { ApiError, forbidden, suspended, unauthorized } from '../http/errors.js'
+import { ApiError, forbidden } from '../http/errors.js'
 import { readMeetup } from './read.js'
 import { lockMeetups } from './seats.js'
-
-// Holds the account as it is, so that a suspension or deletion under way misses no meetup.
-export async function holdActiveAccount(tx, userId) {
-  const user = await tx.row('SELECT status, suspension_reason FROM users WHERE id = $1 FOR SHARE', [
-    userId
-  ])
-  if (user?.status === 'suspended') throw suspended(user.suspensionReason)
-  if (user?.status !== 'active') throw unauthorized()
-}
 
 // Read after the lock is held, to see the joins and blocks of whoever held it before.
 export async function holdMeetup(tx, viewerId, id) {

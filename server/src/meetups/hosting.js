@@ -1,10 +1,11 @@
 import { capacityProblem, startProblem } from '@dialglow/rules/meetups'
 
+import { lockWriter } from '../accounts/index.js'
 import { invalid } from '../http/errors.js'
 import { spend } from '../limits/index.js'
 import { logAction } from '../moderation/log.js'
 import { contactAttendees, notifyAttendees } from './announce.js'
-import { holdActiveAccount, holdMeetup, requireHost, requirePlanned } from './guards.js'
+import { holdMeetup, requireHost, requirePlanned } from './guards.js'
 import { cancelMeetup } from './index.js'
 import { readMeetup, requireProgram } from './read.js'
 import { takeSeat } from './seats.js'
@@ -18,7 +19,7 @@ async function checkStart(tx, startsAt) {
 }
 
 export async function planMeetup(tx, user, programId, plan) {
-  await holdActiveAccount(tx, user.id)
+  await lockWriter(tx, user.id)
   await requireProgram(tx, user.id, programId)
   await checkStart(tx, plan.startsAt)
   await spend(tx, 'meetups', user.id)

@@ -1,3 +1,4 @@
+import { EMOJI } from '@dialglow/rules/posts'
 import { View } from 'react-native'
 
 import { useStyles, useTheme } from '../../../styles/index.js'
