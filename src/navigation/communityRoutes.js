@@ -13,7 +13,12 @@ export const communityRoutes = [
     name: 'Notifications',
     component: NotificationsScreen,
     path: 'notifications',
-    tab: { icon: 'bell-outline', activeIcon: 'bell', label: 'notifications.title', useBadge: useUnreadCount }
+    tab: {
+      icon: 'bell-outline',
+      activeIcon: 'bell',
+      label: 'notifications.title',
+      useBadge: useUnreadCount
+    }
   },
   { name: 'NotificationSettings', component: NotificationSettingsScreen, path: 'me/notifications' },
   { name: 'Meetups', component: MeetupsScreen, path: 'programs/:programId/meetups' },

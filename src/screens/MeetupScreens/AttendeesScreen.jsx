@@ -22,7 +22,11 @@ export function AttendeesScreen({ route }) {
       <PagedList
         query={query}
         {...(!hasGuests && { data: [] })}
-        header={hasGuests && <Notice icon="lock-outline" message={t('meetups.attendees.note')} style={styles.note} />}
+        header={
+          hasGuests && (
+            <Notice icon="lock-outline" message={t('meetups.attendees.note')} style={styles.note} />
+          )
+        }
         renderItem={({ item }) => <AttendeeRow meetupId={meetupId} attendee={item} />}
         empty={
           <EmptyState
@@ -33,7 +37,8 @@ export function AttendeesScreen({ route }) {
               {
                 icon: 'share-variant-outline',
                 label: t('general.share'),
-                onPress: () => share({ title: t('meetups.one'), screen: 'Meetup', params: { meetupId } })
+                onPress: () =>
+                  share({ title: t('meetups.one'), screen: 'Meetup', params: { meetupId } })
               }
             ]}
           />

@@ -24,7 +24,12 @@ export function CreateMeetupScreen({ navigation, route }) {
   }
 
   return (
-    <FormScreen title={t('meetups.create.title')} form={form} onSubmit={create} submitLabel={t('meetups.create.action')}>
+    <FormScreen
+      title={t('meetups.create.title')}
+      form={form}
+      onSubmit={create}
+      submitLabel={t('meetups.create.action')}
+    >
       <MeetupFields form={form} />
       <View style={styles.safety}>
         <SectionTitle flush>{t('meetupSafety.title')}</SectionTitle>

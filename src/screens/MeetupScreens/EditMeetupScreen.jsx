@@ -44,7 +44,9 @@ function MeetupEditor({ meetup }) {
 
   return (
     <FormScreen title={t('meetups.edit.title')} form={form} onSubmit={save}>
-      {meetup.attendeeCount > 1 && <Notice icon="bell-outline" message={t('meetups.edit.notice')} />}
+      {meetup.attendeeCount > 1 && (
+        <Notice icon="bell-outline" message={t('meetups.edit.notice')} />
+      )}
       <MeetupFields form={form} going={meetup.attendeeCount} />
     </FormScreen>
   )

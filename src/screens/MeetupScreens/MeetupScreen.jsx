@@ -58,7 +58,9 @@ export function MeetupScreen({ route }) {
               </Text>
               <StandingTag meetup={meetup} />
             </View>
-            {status === 'cancelled' && <Notice tone="error" icon="calendar-remove" message={t('meetups.cancel.notice')} />}
+            {status === 'cancelled' && (
+              <Notice tone="error" icon="calendar-remove" message={t('meetups.cancel.notice')} />
+            )}
             {removedByHost && <Notice message={t('meetups.remove.notice')} />}
             <MeetupFacts meetup={meetup} hosting={hosting} />
             {!removedByHost && <Venue meetup={meetup} hosting={hosting} />}

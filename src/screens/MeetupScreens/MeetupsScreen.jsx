@@ -21,7 +21,11 @@ export function MeetupsScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title={t('meetups.title')} subtitle={program?.name} fab={itemsOf(query.data).length > 0 && plan}>
+    <Screen
+      title={t('meetups.title')}
+      subtitle={program?.name}
+      fab={itemsOf(query.data).length > 0 && plan}
+    >
       <PagedList
         query={query}
         renderItem={({ item }) => <MeetupRow meetup={item} />}

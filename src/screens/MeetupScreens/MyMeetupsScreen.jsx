@@ -21,10 +21,18 @@ export function MyMeetupsScreen({ navigation }) {
     <Screen title={t('meetups.mine.title')}>
       <PagedList
         query={query}
-        header={<View>{hiddenSeats?.items.map(seat => <HiddenSeat key={seat.id} seat={seat} />)}</View>}
+        header={
+          <View>
+            {hiddenSeats?.items.map(seat => (
+              <HiddenSeat key={seat.id} seat={seat} />
+            ))}
+          </View>
+        }
         renderItem={({ item }) => (
           <>
-            {item === firstClosed && <SectionTitle style={styles.closed}>{t('meetups.mine.closed')}</SectionTitle>}
+            {item === firstClosed && (
+              <SectionTitle style={styles.closed}>{t('meetups.mine.closed')}</SectionTitle>
+            )}
             <MeetupRow meetup={item} withProgram />
           </>
         )}
@@ -33,7 +41,9 @@ export function MyMeetupsScreen({ navigation }) {
             icon="account-group-outline"
             title={t('meetups.mine.empty.title')}
             message={t('meetups.mine.empty.message')}
-            actions={[{ label: t('meetups.mine.empty.action'), onPress: () => navigation.navigate('Home') }]}
+            actions={[
+              { label: t('meetups.mine.empty.action'), onPress: () => navigation.navigate('Home') }
+            ]}
           />
         }
       />

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
-import { useCancelMeetupMutation, useJoinMeetupMutation, useLeaveMeetupMutation, useRemoveAttendeeMutation } from '../../store/meetups/index.js'
+import {
+  useCancelMeetupMutation,
+  useJoinMeetupMutation,
+  useLeaveMeetupMutation,
+  useRemoveAttendeeMutation
+} from '../../store/meetups/index.js'
 import { useAskForNotifications } from '../../store/notifications/index.js'
 import { useConfirm } from '../../ui/index.js'
 import { useAttempt } from '../components/useAttempt.js'

@@ -28,7 +28,9 @@ export function useMeetupForm(meetup) {
 
   function problemOf(startsAt) {
     if (!startsAt) return problem('meetup_day_missing', 'Pick a day.')
-    return startsAt !== meetup?.startsAt && startProblem(startsAt, selectServerNow(store.getState()))
+    return (
+      startsAt !== meetup?.startsAt && startProblem(startsAt, selectServerNow(store.getState()))
+    )
   }
 
   const schema = meetupInput

@@ -45,7 +45,17 @@ export function useMeetupMenu(meetup) {
       label: t('general.report'),
       onPress: () => navigation.navigate('Report', { targetType: 'meetup', targetId: meetupId })
     },
-    !hosting && { icon: 'account-cancel-outline', label: t('meetups.blockHost'), destructive: true, onPress: blockHost },
-    mayCancel && { icon: 'calendar-remove', label: t('meetups.cancel.action'), destructive: true, onPress: cancel }
+    !hosting && {
+      icon: 'account-cancel-outline',
+      label: t('meetups.blockHost'),
+      destructive: true,
+      onPress: blockHost
+    },
+    mayCancel && {
+      icon: 'calendar-remove',
+      label: t('meetups.cancel.action'),
+      destructive: true,
+      onPress: cancel
+    }
   ]
 }

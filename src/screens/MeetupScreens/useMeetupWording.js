@@ -21,6 +21,8 @@ export function useMeetupWording() {
         : t('meetups.zonedTime', { time, zone: zoneName(timeZone) })
     },
     seats: meetup =>
-      seatsLeft(meetup) > 0 ? t('meetups.seatsLeft', { count: seatsLeft(meetup) }) : t('meetups.full')
+      seatsLeft(meetup) > 0
+        ? t('meetups.seatsLeft', { count: seatsLeft(meetup) })
+        : t('meetups.full')
   }
 }

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useChangeNotificationSettingsMutation, useGetNotificationSettingsQuery } from '../../store/notifications/index.js'
+import {
+  useChangeNotificationSettingsMutation,
+  useGetNotificationSettingsQuery
+} from '../../store/notifications/index.js'
 import { useStyles } from '../../styles/index.js'
 import { Card, SectionTitle, SwitchRow, useErrorMessage, useToast } from '../../ui/index.js'
 import { QueryView } from '../components/QueryView.jsx'

@@ -2,7 +2,10 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { itemsOf } from '../../store/api/index.js'
-import { useGetNotificationsInfiniteQuery, useMarkNotificationsReadMutation } from '../../store/notifications/index.js'
+import {
+  useGetNotificationsInfiniteQuery,
+  useMarkNotificationsReadMutation
+} from '../../store/notifications/index.js'
 import { useServerNow } from '../../store/runtime/index.js'
 import { EmptyState, useErrorMessage, useToast } from '../../ui/index.js'
 import { PagedList } from '../components/PagedList.jsx'
@@ -28,7 +31,10 @@ export function NotificationsScreen({ navigation }) {
   const markAllRead = {
     icon: 'check-all',
     label: t('notifications.markAllRead'),
-    onPress: () => markRead().unwrap().catch(error => toast(errorMessage(error)))
+    onPress: () =>
+      markRead()
+        .unwrap()
+        .catch(error => toast(errorMessage(error)))
   }
   const settings = {
     icon: 'cog-outline',
@@ -37,7 +43,10 @@ export function NotificationsScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t('notifications.title')} actions={hasUnread ? [markAllRead, settings] : [settings]}>
+    <Screen
+      title={t('notifications.title')}
+      actions={hasUnread ? [markAllRead, settings] : [settings]}
+    >
       <PagedList
         query={query}
         data={itemsOf(query.data).filter(isUnmuted)}
@@ -47,7 +56,9 @@ export function NotificationsScreen({ navigation }) {
             icon="bell-sleep-outline"
             title={t('notifications.empty.title')}
             message={t('notifications.empty.message')}
-            actions={[{ label: t('notifications.empty.action'), onPress: () => navigation.navigate('Home') }]}
+            actions={[
+              { label: t('notifications.empty.action'), onPress: () => navigation.navigate('Home') }
+            ]}
           />
         }
       />

@@ -15,4 +15,5 @@ export function isAbout(notification, route) {
 
 // A visit to a room may well miss the one post that a reply or reaction is about.
 export const isSettledByVisit = (notification, route) =>
-  !['reply', 'reaction', 'report_reviewed'].includes(notification.type) && isAbout(notification, route)
+  !['reply', 'reaction', 'report_reviewed'].includes(notification.type) &&
+  isAbout(notification, route)

@@ -2,7 +2,11 @@ import { useEffect, useEffectEvent } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { useServices } from '../../services/ServicesContext.js'
-import { notificationArrived, refreshNotifications, useGetUnreadNotificationsQuery } from '../../store/notifications/index.js'
+import {
+  notificationArrived,
+  refreshNotifications,
+  useGetUnreadNotificationsQuery
+} from '../../store/notifications/index.js'
 import { selectLinkId } from '../../store/runtime/index.js'
 
 const POLL_WITHOUT_LINK_MS = 60_000

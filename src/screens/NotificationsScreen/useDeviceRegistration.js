@@ -2,7 +2,10 @@ import { useEffect } from 'react'
 import { Platform } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { useGetPushPermissionQuery, useRegisterDeviceMutation } from '../../store/notifications/index.js'
+import {
+  useGetPushPermissionQuery,
+  useRegisterDeviceMutation
+} from '../../store/notifications/index.js'
 import { selectOnline } from '../../store/runtime/index.js'
 
 // A token can change, so it is sent at each start, and again after a time offline.

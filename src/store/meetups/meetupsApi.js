@@ -17,7 +17,9 @@ const changeMeetup = (build, query) =>
     }
   })
 
-const posting = action => ({ id }) => ({ method: 'POST', path: `/meetups/${id}/${action}` })
+const posting =
+  action =>
+  ({ id }) => ({ method: 'POST', path: `/meetups/${id}/${action}` })
 
 const meetupsApi = api.enhanceEndpoints({ addTagTypes: ['Meetup'] }).injectEndpoints({
   endpoints: build => ({
@@ -46,10 +48,18 @@ const meetupsApi = api.enhanceEndpoints({ addTagTypes: ['Meetup'] }).injectEndpo
     }),
 
     createMeetup: build.mutation({
-      query: ({ programId, ...body }) => ({ method: 'POST', path: `/programs/${programId}/meetups`, body }),
+      query: ({ programId, ...body }) => ({
+        method: 'POST',
+        path: `/programs/${programId}/meetups`,
+        body
+      }),
       invalidatesTags: [LISTS]
     }),
-    editMeetup: changeMeetup(build, ({ id, ...body }) => ({ method: 'PATCH', path: `/meetups/${id}`, body })),
+    editMeetup: changeMeetup(build, ({ id, ...body }) => ({
+      method: 'PATCH',
+      path: `/meetups/${id}`,
+      body
+    })),
     joinMeetup: changeMeetup(build, posting('join')),
     leaveMeetup: changeMeetup(build, posting('leave')),
     cancelMeetup: changeMeetup(build, posting('cancel')),

@@ -45,7 +45,7 @@ export const notificationsApi = api
         query: ids => ({ method: 'POST', path: '/notifications/read', body: { ids } }),
         invalidatesTags: (result, error) => (error ? ['Notification'] : []),
         onQueryStarted(ids, mutation) {
-const { localNotifications } = mutation.extra
+          const { localNotifications } = mutation.extra
           const isMarked = ({ id }) => !ids || ids.includes(id)
           const markPages = ({ pages }) => {
             const marked = pages.flatMap(page => page.items.filter(isMarked))
@@ -55,7 +55,10 @@ const { localNotifications } = mutation.extra
 
           if (ids) ids.forEach(id => localNotifications.dismiss(id))
           else localNotifications.dismissAll()
-          return showAtOnce({ getNotifications: markPages, getUnreadNotifications: dropMarked }, mutation)
+          return showAtOnce(
+            { getNotifications: markPages, getUnreadNotifications: dropMarked },
+            mutation
+          )
         }
       }),
 
@@ -65,7 +68,8 @@ const { localNotifications } = mutation.extra
 
       changeNotificationSettings: build.mutation({
         query: body => ({ method: 'PATCH', path: '/me/notification-settings', body }),
-onQueryStarted: (changes, mutation) => showAtOnce({ getNotificationSettings: old => ({ ...old, ...changes }) }, mutation)
+        onQueryStarted: (changes, mutation) =>
+          showAtOnce({ getNotificationSettings: old => ({ ...old, ...changes }) }, mutation)
       })
     })
   })

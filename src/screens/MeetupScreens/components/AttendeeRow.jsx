@@ -40,8 +40,14 @@ export function AttendeeRow({ meetupId, attendee: { id, handle, status, joinedAt
     <ListRow
       left={<Avatar handle={handle ?? '?'} style={status !== 'going' && styles.gone} />}
       title={name}
-      description={isHost ? t('meetups.host') : t(`meetups.attendees.${status}`, { day: format.day(joinedAt) })}
-      right={!isHost && <ActionMenu label={t('meetups.attendees.menu', { name })} title={name} items={items} />}
+      description={
+        isHost ? t('meetups.host') : t(`meetups.attendees.${status}`, { day: format.day(joinedAt) })
+      }
+      right={
+        !isHost && (
+          <ActionMenu label={t('meetups.attendees.menu', { name })} title={name} items={items} />
+        )
+      }
     />
   )
 }

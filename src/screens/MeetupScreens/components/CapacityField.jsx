@@ -26,8 +26,18 @@ export function CapacityField({ form, going = 1 }) {
       inputMode="numeric"
       right={
         <>
-          <IconButton icon="minus" label={t('meetups.form.fewer')} disabled={seats <= range.min} onPress={() => step(-1)} />
-          <IconButton icon="plus" label={t('meetups.form.more')} disabled={seats >= range.max} onPress={() => step(1)} />
+          <IconButton
+            icon="minus"
+            label={t('meetups.form.fewer')}
+            disabled={seats <= range.min}
+            onPress={() => step(-1)}
+          />
+          <IconButton
+            icon="plus"
+            label={t('meetups.form.more')}
+            disabled={seats >= range.max}
+            onPress={() => step(1)}
+          />
         </>
       }
     />

@@ -1,5 +1,11 @@
 import { wallClock } from '@dialglow/rules/clock'
-import { AREA_MAX, DESCRIPTION_MAX, MEETUP_TITLE_MAX, VENUE_MAX, startWindow } from '@dialglow/rules/meetups'
+import {
+  AREA_MAX,
+  DESCRIPTION_MAX,
+  MEETUP_TITLE_MAX,
+  VENUE_MAX,
+  startWindow
+} from '@dialglow/rules/meetups'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -20,7 +26,11 @@ export function MeetupFields({ form, going }) {
 
   return (
     <>
-      <TextField {...field('title')} placeholder={t('meetups.form.titleExample')} max={MEETUP_TITLE_MAX} />
+      <TextField
+        {...field('title')}
+        placeholder={t('meetups.form.titleExample')}
+        max={MEETUP_TITLE_MAX}
+      />
       <View style={styles.start}>
         <DateField
           {...field('startsAt')}
@@ -31,7 +41,12 @@ export function MeetupFields({ form, going }) {
         <DateField {...field('time')} mode="time" style={styles.time} />
       </View>
       <TimeZoneField form={form} name="timeZone" />
-      <TextField {...hinted('area')} placeholder={t('meetups.form.areaExample')} max={AREA_MAX} autoComplete="off" />
+      <TextField
+        {...hinted('area')}
+        placeholder={t('meetups.form.areaExample')}
+        max={AREA_MAX}
+        autoComplete="off"
+      />
       <TextField {...hinted('venueDetail')} max={VENUE_MAX} multiline />
       <CapacityField form={form} going={going} />
       <TextField {...hinted('description')} max={DESCRIPTION_MAX} multiline />

@@ -46,5 +46,11 @@ const makeStyles = ({ colors, space }) => ({
   },
   words: { flex: 1, gap: 2 },
   program: { color: colors.primary },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space, marginTop: space / 2 }
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space,
+    marginTop: space / 2
+  }
 })

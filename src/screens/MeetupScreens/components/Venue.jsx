@@ -15,7 +15,8 @@ export function Venue({ meetup: { attending, status, venueDetail }, hosting }) {
     )
   }
   if (status !== 'planned') return null
-  if (!attending) return <Notice icon="lock-outline" title={title} message={t('meetups.venue.locked')} />
+  if (!attending)
+    return <Notice icon="lock-outline" title={title} message={t('meetups.venue.locked')} />
   const message = t(hosting ? 'meetups.venue.toAdd' : 'meetups.venue.toCome')
   return <Notice icon="map-marker-question-outline" title={title} message={message} />
 }

@@ -18,14 +18,20 @@ export const NotificationRow = memo(function NotificationRow({ notification, now
 
   return (
     <Touchable
-      aria-label={compact([unread && t('notifications.unread'), headline, detail, place, age]).join(', ')}
+      aria-label={compact([unread && t('notifications.unread'), headline, detail, place, age]).join(
+        ', '
+      )}
       onPress={() => onOpen(linksOf(notification))}
       style={[styles.row, unread && styles.unread]}
     >
       <NotificationEmblem notification={notification} />
       <View style={styles.words}>
         <Text variant={unread ? 'titleMedium' : 'bodyLarge'}>{headline}</Text>
-        <Text variant="bodyMedium" quiet={!unread} numberOfLines={notification.postText ? 2 : undefined}>
+        <Text
+          variant="bodyMedium"
+          quiet={!unread}
+          numberOfLines={notification.postText ? 2 : undefined}
+        >
           {detail}
         </Text>
         <Text variant="bodySmall" quiet numberOfLines={1}>

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '../../../services/ServicesContext.js'
-import { useAskForNotifications, useGetPushPermissionQuery } from '../../../store/notifications/index.js'
+import {
+  useAskForNotifications,
+  useGetPushPermissionQuery
+} from '../../../store/notifications/index.js'
 import { Notice } from '../../../ui/index.js'
 
 // Shown once permission was denied and, with `offer`, also before it has been asked for.
@@ -21,6 +24,7 @@ export function PermissionHint({ offer, style }) {
     />
   )
 
-  if (permission === 'denied') return hint(push.openSettings ? 'system' : 'browser', push.openSettings)
+  if (permission === 'denied')
+    return hint(push.openSettings ? 'system' : 'browser', push.openSettings)
   return offer && permission === 'undecided' ? hint('offer', ask) : null
 }
