@@ -1,0 +1,15 @@
+import { isMuted } from './mutedWords.js'
+
+test.each([
+  ['SPOILER ahead', 'spoiler'],
+  ['ｓｐｏｉｌｅｒ', ' Spoiler '],
+  ['ネタバレ注意', 'ねたばれ'],
+  ['At the café', 'cafe'],
+  ['Goal ⚽️', '⚽']
+])('"%s" is muted by "%s"', (text, word) => {
+  expect(isMuted(text, ['other', word])).toBe(true)
+})
+
+test.each([[''], [' '], ['!!!'], ['⚽'], ['spoiler']])('"%s" mutes no unrelated post', word => {
+  expect(isMuted('What a show 😂', [word])).toBe(false)
+})
