@@ -21,7 +21,8 @@ export function setUpWorld() {
         durationMinutes: 120
       }),
 
-    say: (text, rest) => world.backend.feed.addPost(world.bob.user, world.episode, { text, ...rest }),
+    say: (text, rest) =>
+      world.backend.feed.addPost(world.bob.user, world.episode, { text, ...rest }),
 
     sayMany: (count, restOf) =>
       Array.from({ length: count }, (_, at) => world.say(`${at}`, restOf?.(at))),

@@ -14,7 +14,15 @@ const newPost = (id, version) => ({
   replyTo: null,
   reactionCounts: NO_REACTIONS,
   myReactions: [],
-  poll: { id, postId: id, options: ['A'], closesAt: null, closed: false, counts: null, myVote: null }
+  poll: {
+    id,
+    postId: id,
+    options: ['A'],
+    closesAt: null,
+    closed: false,
+    counts: null,
+    myVote: null
+  }
 })
 
 const counted = ({ reactionCounts }) => ({ ...reactionCounts, wow: reactionCounts.wow + 1 })
@@ -40,7 +48,9 @@ function play(deeds) {
   const changes = []
   deeds.forEach(([id, deed], at) => {
     const version = at + 1
-    let [event, fields] = posts.has(id) ? DEEDS[deed](posts.get(id)) : ['post:new', newPost(id, version)]
+    let [event, fields] = posts.has(id)
+      ? DEEDS[deed](posts.get(id))
+      : ['post:new', newPost(id, version)]
     if (removed.delete(id)) [event, fields] = ['post:update', {}]
     if (event === 'post:removed') removed.add(id)
     const post = { ...posts.get(id), ...fields, version }
@@ -97,7 +107,11 @@ test('a late copy of a removed post does not bring it back', () => {
 test('a room holds no more after a long busy show than after a minute of it', () => {
   let room = emptyRoom()
   for (let version = 1; version < 4000; version += 2) {
-    const toOldPost = { postId: `old${version}`, version: version + 1, reactionCounts: NO_REACTIONS }
+    const toOldPost = {
+      postId: `old${version}`,
+      version: version + 1,
+      reactionCounts: NO_REACTIONS
+    }
     const changes = [
       postChange(newPost(`p${version}`, version)),
       CHANGE_OF_EVENT['reaction:update'](toOldPost)

@@ -76,7 +76,9 @@ test('what happens while a page is on its way is not lost', async () => {
 
 test('a jump reaches posts that are not loaded, by time or by post, and comes back', async () => {
   const startAt = Date.parse(world.episode.startAt)
-  const posts = world.sayMany(300, at => ({ createdAt: new Date(startAt + at * 1000).toISOString() }))
+  const posts = world.sayMany(300, at => ({
+    createdAt: new Date(startAt + at * 1000).toISOString()
+  }))
   const ann = await world.enterRoom({ postId: posts[30].id })
   expect(ann.inRoom(selectTimeline)).toMatchObject({ target: { postId: posts[30].id } })
 
