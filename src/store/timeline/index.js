@@ -1,4 +1,4 @@
-export { placeChanged } from './actions.js'
+export { placeChanged, postTargeted } from './actions.js'
 export { useGetHighlightsQuery, useGetMyPostsInfiniteQuery } from './endpoints.js'
 export { jumpTo, loadNewer, loadOlder, openTimeline, retryTimeline } from './pages.js'
 export {
