@@ -1,0 +1,157 @@
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import useLatestCallback from 'use-latest-callback'
+
+import { selectDraftIds } from '../../../../store/drafts/index.js'
+import {
+  loadNewer,
+  loadOlder,
+  placeChanged,
+  selectPostIds
+} from '../../../../store/timeline/index.js'
+import { useTheme } from '../../../../styles/index.js'
+import { DraftRow } from '../post/DraftRow.jsx'
+import { PostRow } from '../post/PostRow.jsx'
+import { LatestPill } from './LatestPill.jsx'
+import { ListEnd, ListStart } from './ListEdges.jsx'
+import { useFollowing } from './useFollowing.js'
+import { useHand } from './useHand.js'
+import { usePacedRows } from './usePacedRows.js'
+
+const FROM_THE_BOTTOM = { startRenderingFromBottom: true }
+const LONGEST_GLIDE = 3
+// A row with no more than this left in view isn't the one being read.
+const SLIVER = 24
+
+const keyOf = row => (row.draftId ? `draft ${row.draftId}` : row)
+const typeOf = row => (row.draftId ? 'draft' : 'post')
+
+function topIndexOf(list) {
+  const index = list.getFirstVisibleIndex()
+  const { y = 0, height = Infinity } = list.getLayout(index) ?? {}
+  const left = y + height + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset()
+  return Math.max(0, left > SLIVER ? index : index + 1)
+}
+
+// Opens at the timeline's target, so it is mounted anew for each jump.
+export function PostList({ ref, episodeId, timeline }) {
+  const { t } = useTranslation()
+  const { reducedMotion } = useTheme()
+  const dispatch = useDispatch()
+  const ids = useSelector(state => selectPostIds(state, episodeId))
+  const draftIds = useSelector(state => selectDraftIds(state, episodeId))
+  const { hasNewer, target } = timeline
+  const targetId = target?.postId
+
+  const list = useRef(null)
+  const place = useRef(undefined)
+  const isLaidOut = useRef(false)
+
+  const reportPlace = useLatestCallback(() => {
+    if (!isLaidOut.current) return
+    const isMoving = following.isFollowing && !hand.isDown()
+    const postId = isMoving ? null : (paced.rows[topIndexOf(list.current)] ?? null)
+    if (postId !== place.current) dispatch(placeChanged({ episodeId, postId }))
+    place.current = postId
+  })
+  const hand = useHand(reportPlace)
+  const following = useFollowing({
+    list,
+    hand,
+    startsAtEnd: !ids.includes(targetId),
+    canFollow: !hasNewer
+  })
+  const { isFollowing, keepAtEnd } = following
+  const paced = usePacedRows({
+    ids,
+    draftIds,
+    isFollowing,
+    hand,
+    onStep: added => following.setGliding(isFollowing && added <= LONGEST_GLIDE && !reducedMotion)
+  })
+  useEffect(reportPlace, [reportPlace, isFollowing])
+
+  const showLatest = useLatestCallback(() => {
+    if (hasNewer) return
+    hand.lift()
+    paced.hurry()
+    following.setFollowing(true)
+    keepAtEnd()
+  })
+  useImperativeHandle(ref, () => ({ showLatest }), [showLatest])
+  useEffect(() => {
+    if (target?.postId === null) showLatest()
+  }, [target, showLatest])
+
+  const onLoad = useLatestCallback(() => {
+    isLaidOut.current = true
+    reportPlace()
+  })
+  const onScroll = useLatestCallback(({ nativeEvent }) => {
+    following.noteScroll(nativeEvent)
+    reportPlace()
+  })
+  const onContentSizeChange = useLatestCallback((_, length) => {
+    // A list too short to scroll is at its end, wherever it opened.
+    const fits = isLaidOut.current && length <= list.current.getWindowSize().height + 1
+    if (fits && !hasNewer) following.setFollowing(true)
+    keepAtEnd()
+  })
+  const onStartReached = useLatestCallback(() => {
+    if (paced.hasEarlier) paced.showEarlier()
+    dispatch(loadOlder(episodeId))
+  })
+  const onEndReached = useCallback(() => dispatch(loadNewer(episodeId)), [dispatch, episodeId])
+
+  const data = useMemo(
+    () => (hasNewer ? paced.rows : [...paced.rows, ...draftIds.map(draftId => ({ draftId }))]),
+    [paced.rows, draftIds, hasNewer]
+  )
+  const renderRow = useCallback(
+    ({ item }) =>
+      item.draftId ? (
+        <DraftRow draftId={item.draftId} />
+      ) : (
+        <PostRow postId={item} isTarget={item === targetId} />
+      ),
+    [targetId]
+  )
+  const targetIndex = data.indexOf(targetId)
+
+  return (
+    <View role="region" aria-label={t('timeline.posts')} style={styles.fill} {...hand.handlers}>
+      <FlashList
+        ref={list}
+        testID="timeline"
+        data={data}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        drawDistance={160}
+        initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
+        maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        ListHeaderComponent={ListStart}
+        ListFooterComponent={ListEnd}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={1.5}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1.5}
+        onLoad={onLoad}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        onScrollBeginDrag={hand.press}
+        onScrollEndDrag={hand.lift}
+        onLayout={keepAtEnd}
+        onCommitLayoutEffect={keepAtEnd}
+        onContentSizeChange={onContentSizeChange}
+        keyboardShouldPersistTaps="handled"
+      />
+      {!isFollowing && <LatestPill />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

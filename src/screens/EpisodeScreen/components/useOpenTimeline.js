@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent, useRef } from 'react'
+import { useDispatch } from 'react-redux'
+
+import { pause, tuneIn } from '../../../store/listening/index.js'
+import { jumpTo, openTimeline } from '../../../store/timeline/index.js'
+import { useTry } from '../../components/useTry.js'
+import { timeOfMoment } from './times.js'
+
+// Holds the timeline open, at the place that the screen's address names.
+export function useOpenTimeline({ params, episode, along }) {
+  const dispatch = useDispatch()
+  const tryTo = useTry()
+  const close = useRef(null)
+  const { episodeId, postId } = params
+  const moment = Number.isFinite(params.moment) ? params.moment : undefined
+
+  const go = useEffectEvent(() => {
+    dispatch(along ? tuneIn(episode, moment) : pause(episodeId))
+
+    let at
+    if (along) at = { along }
+    else if (postId) at = { postId }
+    else if (moment !== undefined && episode.startAt) at = { time: timeOfMoment(episode, moment) }
+
+    if (close.current) tryTo(jumpTo(episodeId, at))
+    else close.current = dispatch(openTimeline(episodeId, at))
+  })
+
+  // Other places are loaded side by side with the episode.
+  const waitsForEpisode = !episode && (Boolean(params.along) || moment !== undefined)
+  useEffect(() => {
+    if (!waitsForEpisode) go()
+  }, [params, along, waitsForEpisode])
+
+  useEffect(
+    () => () => {
+      dispatch(pause(episodeId))
+      close.current?.()
+      close.current = null
+    },
+    [dispatch, episodeId]
+  )
+}

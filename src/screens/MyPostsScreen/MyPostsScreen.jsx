@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next'
+
+import { useGetMyPostsInfiniteQuery } from '../../store/timeline/index.js'
+import { EmptyState } from '../../ui/index.js'
+import { PagedList } from '../components/PagedList.jsx'
+import { Screen } from '../components/Screen.jsx'
+import { MyPostRow } from './components/MyPostRow.jsx'
+
+const renderPost = ({ item }) => <MyPostRow post={item} />
+
+export function MyPostsScreen({ navigation }) {
+  const { t } = useTranslation()
+  const query = useGetMyPostsInfiniteQuery()
+
+  return (
+    <Screen title={t('myPosts.title')}>
+      <PagedList
+        query={query}
+        renderItem={renderPost}
+        empty={
+          <EmptyState
+            icon="message-text-outline"
+            title={t('myPosts.empty.title')}
+            message={t('myPosts.empty.message')}
+            actions={[
+              { label: t('myPosts.empty.find'), onPress: () => navigation.navigate('Home') }
+            ]}
+          />
+        }
+      />
+    </Screen>
+  )
+}
