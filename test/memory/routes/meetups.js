@@ -1,4 +1,10 @@
-import { capacityProblem, meetupChanges, meetupInput, seatsLeft, startProblem } from '@dialglow/rules/meetups'
+import {
+  capacityProblem,
+  meetupChanges,
+  meetupInput,
+  seatsLeft,
+  startProblem
+} from '@dialglow/rules/meetups'
 import { pick, sortBy } from 'es-toolkit'
 import { z } from 'zod'
 
@@ -9,7 +15,8 @@ const reader = { access: 'reader' }
 const writer = { access: 'writer' }
 const listOf = items => ({ items, next: null })
 
-const check = (field, problem) => problem && parse(z.any().refine(() => false, { ...problem, path: [field] }))
+const check = (field, problem) =>
+  problem && parse(z.any().refine(() => false, { ...problem, path: [field] }))
 
 export function meetupRoutes(backend) {
   const { route, table, all, insert, isHidden } = backend
@@ -36,7 +43,9 @@ export function meetupRoutes(backend) {
   }
 
   const visibleTo = user =>
-    sortBy(all('meetups'), [({ status }) => status !== 'planned', 'startsAt']).filter(meetup => sees(user, meetup))
+    sortBy(all('meetups'), [({ status }) => status !== 'planned', 'startsAt']).filter(meetup =>
+      sees(user, meetup)
+    )
   const viewsFor = user => visibleTo(user).map(meetup => viewOf(meetup, user))
 
   // A route about one meetup that the caller can see.
@@ -68,7 +77,9 @@ export function meetupRoutes(backend) {
     listOf(viewsFor(user).filter(one => one.programId === params.id && one.status === 'planned'))
   )
 
-  route('GET /me/meetups', reader, ({ user }) => listOf(viewsFor(user).filter(one => one.attending)))
+  route('GET /me/meetups', reader, ({ user }) =>
+    listOf(viewsFor(user).filter(one => one.attending))
+  )
 
   route('GET /me/hidden-seats', reader, ({ user }) =>
     listOf(
@@ -125,5 +136,9 @@ export function meetupRoutes(backend) {
     )
   )
 
-  meetupRoute('DELETE /meetups/:id/attendees/:userId', { ...writer, mayCall: isHost }, (meetup, { params }) => void seat(meetup, params.userId, 'removed'))
+  meetupRoute(
+    'DELETE /meetups/:id/attendees/:userId',
+    { ...writer, mayCall: isHost },
+    (meetup, { params }) => void seat(meetup, params.userId, 'removed')
+  )
 }

@@ -1,4 +1,10 @@
-import { KIND_OF_TYPE, NOTIFICATION_KINDS, deviceInput, notificationSettingsInput, readMarksInput } from '@dialglow/rules/notifications'
+import {
+  KIND_OF_TYPE,
+  NOTIFICATION_KINDS,
+  deviceInput,
+  notificationSettingsInput,
+  readMarksInput
+} from '@dialglow/rules/notifications'
 
 const NULLABLE = `readAt programId episodeId postId meetupId requestId programName airDate episodeTitle
   postText emojiKey meetupTitle meetupStartsAt meetupTimeZone requestName requestReason`
@@ -43,10 +49,14 @@ export function notificationRoutes(backend) {
 
   route('GET /me/notification-settings', { access }, ({ user }) => settingsOf(backend, user.id))
 
-  route('PATCH /me/notification-settings', { access, body: notificationSettingsInput }, ({ user, body }) => {
-    table('notification_settings').set(user.id, { ...settingsOf(backend, user.id), ...body })
-    return settingsOf(backend, user.id)
-  })
+  route(
+    'PATCH /me/notification-settings',
+    { access, body: notificationSettingsInput },
+    ({ user, body }) => {
+      table('notification_settings').set(user.id, { ...settingsOf(backend, user.id), ...body })
+      return settingsOf(backend, user.id)
+    }
+  )
 
   route('PUT /me/device', { access, body: deviceInput }, ({ user, token, body }) => {
     table('devices').set(token, { userId: user.id, ...body })
