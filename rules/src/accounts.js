@@ -30,6 +30,8 @@ const emailField = storableString
     problem('email', 'Enter a mail address such as name@example.com.')
   )
 
+export const isRegion = code => isSupportedCountry(code)
+
 // `region` says how to read a number that has no country code. Gives { number, country }.
 export function parsePhone({ phone, region }) {
   const parsed = parsePhoneNumberFromString(phone, { defaultCountry: region, extract: false })
@@ -40,10 +42,7 @@ const phoneFields = {
   phone: storableString.overwrite(compact).refine(Boolean, required),
   region: storableString
     .overwrite(text => compact(text).toUpperCase())
-    .refine(
-      text => isSupportedCountry(text),
-      problem('region', 'Use a two-letter country code such as JP.')
-    )
+    .refine(isRegion, problem('region', 'Use a two-letter country code such as JP.'))
     .optional()
 }
 

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url'
 
+import { isRegion } from '@dialglow/rules/accounts'
 import { camelCase, mapKeys, omitBy } from 'es-toolkit'
 import { z } from 'zod'
 
@@ -18,7 +19,7 @@ const environmentSchema = z.object({
     .string()
     .toUpperCase()
     .pipe(list)
-    .pipe(z.array(z.string().regex(/^[A-Z]{2}$/, 'must list two-letter countries, as in JP,US')))
+    .pipe(z.array(z.string().refine(isRegion, 'must list two-letter countries, as in JP,GB')))
     .default([]),
   SMS_DAILY_LIMIT: whole.min(1).default(500),
   PORT: whole.min(0).max(65_535).default(3000),

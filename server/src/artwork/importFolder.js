@@ -46,7 +46,7 @@ async function toCover(bytes) {
 function keyOfFile(file) {
   if (file.startsWith('.')) skip('it is a hidden file')
   const { data, error } = programNameField.safeParse(file.replace(IMAGE_ENDING, ''))
-  if (error) skip(`no program can have its name (${error.issues[0].message})`)
+  if (error) skip('no program could have that name')
   return nameKey(data)
 }
 
@@ -57,7 +57,8 @@ export async function* importFolder(db, folder) {
     try {
       const key = keyOfFile(file)
       const jpeg = await toCover(await readImageFile(join(folder, file)))
-      if (filesByKey.has(key)) skip(`it names the same program as ${filesByKey.get(key)}`)
+      if (filesByKey.has(key))
+        skip(`it names the same program as ${JSON.stringify(filesByKey.get(key))}`)
       await db.query(
         `INSERT INTO artwork (name_normalized, jpeg) VALUES ($1, $2)
          ON CONFLICT (name_normalized) DO UPDATE SET jpeg = $2`,
