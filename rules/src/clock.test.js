@@ -5,6 +5,7 @@ import fc from 'fast-check'
 
 import {
   addDays,
+  broadcastDay,
   dateField,
   isOnAir,
   secondsAired,
@@ -68,6 +69,11 @@ test('a skipped time moves forward and a repeated one is its first occurrence', 
   ]) {
     assert.equal(zonedInstant(date, time, zone), `${instant}:00.000Z`)
   }
+})
+
+test('until five in the morning it is still the day before', () => {
+  assert.equal(broadcastDay('2027-01-10T04:59+09:00', 'Asia/Tokyo'), '2027-01-09')
+  assert.equal(broadcastDay('2027-01-10T05:00+09:00', 'Asia/Tokyo'), '2027-01-10')
 })
 
 test('an episode is on air from its first second until its last', () => {

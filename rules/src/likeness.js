@@ -1,5 +1,5 @@
 // How alike two search keys are.
-import { escapeRegExp, intersection, sumBy, uniq, windowed } from 'es-toolkit'
+import { escapeRegExp, intersection, range, sumBy, uniq } from 'es-toolkit'
 import { distance } from 'fastest-levenshtein'
 
 const CLOSE_TRIGRAMS = 0.75
@@ -9,7 +9,7 @@ const WEIGHT_PER_TYPO = 7
 // A kanji, kana or hangul says about as much as two letters.
 const weigh = key => sumBy([...key], character => (character >= '\u2e80' ? 2 : 1))
 
-const trigrams = key => uniq(windowed([...` ${key} `], 3).map(gram => gram.join('')))
+const trigrams = key => uniq(range(key.length).map(at => ` ${key} `.slice(at, at + 3)))
 
 function trigramShare(a, b) {
   const [ofA, ofB] = [trigrams(a), trigrams(b)]

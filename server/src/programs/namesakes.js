@@ -4,7 +4,7 @@ import { maxBy } from 'es-toolkit'
 
 import { ApiError } from '../http/errors.js'
 import { lockName } from './locks.js'
-import { nearest } from './nameIndex.js'
+import { holdingAny, nearest, typoProofParts } from './nameIndex.js'
 import { findProgramByName, getProgram, VISIBLE } from './queries.js'
 
 // Refuses a name that a program has, and keeps it free until the transaction ends.
@@ -25,10 +25,12 @@ export async function warnOfSimilarName(db, viewerId, name, programId) {
   const key = searchKey(name)
   const candidates = await db.rows(
     `SELECT p.id, p.name_loose FROM programs p
-     WHERE (p.name_loose = $2 OR p.id = ANY (ARRAY${nearest('$2')}))
+     WHERE (p.id = ANY (ARRAY${nearest('$2')})
+         OR p.id = ANY (ARRAY${holdingAny('$4', '$5', '$6')})
+           AND abs(length(p.name_loose) - length($2)) <= 1)
        AND p.id IS DISTINCT FROM $3 AND ${VISIBLE}
      ORDER BY p.score7d DESC, p.id`,
-    [viewerId, key, programId]
+    [viewerId, key, programId, ...typoProofParts(key)]
   )
   const closest = maxBy(
     candidates.map(({ id, nameLoose }) => ({ id, alike: likeness(key, nameLoose) })),

@@ -3,18 +3,15 @@ import { nameKey, searchKey } from '@dialglow/rules/names'
 import { z } from 'zod'
 
 import { decodeCursor, encodeCursor } from '../http/paging.js'
-import { holding, nearest } from './nameIndex.js'
+import { holding, holdingAny, MOST_HOLDERS, nearest, typoProofParts } from './nameIndex.js'
 import { PROGRAM_COLUMNS, VISIBLE } from './queries.js'
 import { POPULARITY } from './sections.js'
-
-// Up to this many matches are simply sorted. With more, walking down from the most popular program
-// fills a page sooner. Either way the work hardly grows with the number of programs.
-const FEW = 300
 
 const MOST_POPULAR = POPULARITY.map(key => `p.${key} DESC`)
 const offsetSchema = z.int32().nonnegative()
 
-// Exact, then prefix, then popular, among the best of each of the conditions.
+// Exact, then prefix, then popular, among the best that each condition gives. Unless it is `mixed`
+// of these kinds, its best are simply its most popular, which an index has in order.
 function rank(db, { viewerId, text, key, offset, limit }, conditions, ...params) {
   const order = `p.name_normalized = $2 DESC, p.name_loose = $3 DESC, p.name_loose ^@ $3 DESC`
   const best = conditions.map(
@@ -38,27 +35,24 @@ const rankAll = (db, search) =>
     { where: 'strpos(p.name_loose, $3) > 0' }
   ])
 
-// One slip leaves one half of the query whole, unless it swaps the two characters in the middle.
 async function findWithTypo(db, key) {
-  const characters = [...key]
-  const middle = Math.floor(characters.length / 2)
-  const [front, back] = [characters.slice(0, middle), characters.slice(middle)]
-  const swapped = [...front.slice(0, -1), back[0], front.at(-1), ...back.slice(1)]
-  const sources = [nearest('$1'), ...['$2', '$3', '$4'].map(part => holding(part, FEW))]
   const candidates = await db.rows(
-    `SELECT id, name_loose FROM programs WHERE id = ANY (ARRAY(${sources.join(' UNION ')}))`,
-    [key, ...[front, back, swapped].map(part => part.join(''))]
+    `SELECT id, name_loose FROM programs
+     WHERE id = ANY (ARRAY(${nearest('$1')} UNION ${holdingAny('$2', '$3', '$4')}))`,
+    [key, ...typoProofParts(key)]
   )
   const matches = matchWithTypo(key)
   return candidates.filter(program => matches(program.nameLoose)).map(program => program.id)
 }
 
+// A few matches are simply sorted. When there are many, walking down from the most popular program
+// fills a page sooner. Either way the work hardly grows with the number of programs.
 async function find(db, search) {
   const { viewerId, key } = search
   if (key === '') return []
   const { ids } = await db.row(
-    `WITH holders AS ${holding('$2', FEW)}
-     SELECT CASE WHEN count(*) < ${FEW} THEN ARRAY(
+    `WITH holders AS ${holding('$2')}
+     SELECT CASE WHEN count(*) < ${MOST_HOLDERS} THEN ARRAY(
        SELECT p.id FROM programs p
        WHERE p.id = ANY (ARRAY(TABLE holders)) AND strpos(p.name_loose, $2) > 0 AND ${VISIBLE}
      ) END AS ids FROM holders`,
