@@ -4,8 +4,8 @@ import { after, test } from 'node:test'
 import { addDays, wallClock, weekdayOf } from '@dialglow/rules/clock'
 import { WEEKDAYS } from '@dialglow/rules/slots'
 import { range } from 'es-toolkit'
-import pRetry from 'p-retry'
 
+import { eventually } from '../../../test/support/eventually.js'
 import { addProgram, MIDDAY_ZONE } from '../../../test/support/programs.js'
 import { startServer } from '../../../test/support/server.js'
 import { startServerProcess } from '../../../test/support/serverProcess.js'
@@ -142,10 +142,6 @@ test('two servers that come back after days away open each missed broadcast once
   const processes = await Promise.all(range(2).map(() => startServerProcess({ databaseUrl })))
   t.after(() => Promise.all(processes.map(process => process.close())))
   const waiting = `SELECT FROM graphile_worker.jobs WHERE task_identifier = 'open_slot_episodes'`
-  await pRetry(async () => assert.deepEqual(await server.db.rows(waiting), []), {
-    retries: 600,
-    factor: 1,
-    minTimeout: 100
-  })
+  await eventually(async () => assert.deepEqual(await server.db.rows(waiting), []))
   assert.deepEqual(await dates(), [-3, -2, -1, 0].map(day))
 })

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux'
 import { refreshProgramLists, useGetShelfQuery } from '../../store/programs/index.js'
 import { useStyles } from '../../styles/index.js'
 import { EmptyState, Icon, Text, Touchable, useActionMenu } from '../../ui/index.js'
+import { ContinueListening } from '../components/ContinueListening.jsx'
 import { QueryView } from '../components/QueryView.jsx'
 import { Screen } from '../components/Screen.jsx'
 import { searchPill } from '../components/searchPill.js'
@@ -52,6 +53,7 @@ export function HomeScreen({ navigation }) {
         <Text quiet>{t('search.field')}</Text>
       </Touchable>
       <OnAirNow />
+      <ContinueListening />
       <QueryView
         query={shelves.new}
         skeleton={SHELVES.map(list => (

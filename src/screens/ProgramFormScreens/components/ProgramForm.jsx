@@ -7,15 +7,17 @@ import { FormScreen } from '../../components/FormScreen.jsx'
 import { GenreField } from '../../components/GenreField.jsx'
 import { TimeZoneField } from '../../components/TimeZoneField.jsx'
 import { useClash } from '../../components/useClash.js'
+import { ArtworkField } from './ArtworkField.jsx'
 import { NamesakeSheet } from './NamesakeSheet.jsx'
 import { fromSlotValues, SlotFields, toSlotValues } from './SlotFields.jsx'
 
-const toValues = ({ name = '', genre = '', dayNote = '', timeZone = deviceTimeZone(), slot }) => ({
-  name,
-  genre,
-  dayNote,
-  timeZone,
-  slot: toSlotValues(slot)
+const toValues = program => ({
+  name: program.name ?? '',
+  useArtwork: !program.id || Boolean(program.artworkUrl),
+  genre: program.genre ?? '',
+  dayNote: program.dayNote ?? '',
+  timeZone: program.timeZone ?? deviceTimeZone(),
+  slot: toSlotValues(program.slot)
 })
 
 const toInput = ({ slot, ...values }) => ({ ...values, slot: fromSlotValues(slot) })
@@ -41,6 +43,7 @@ export function ProgramForm({ program, onSave, anywayLabel, ...screen }) {
         max={PROGRAM_NAME_MAX}
         autoCapitalize="words"
       />
+      <ArtworkField form={form} />
       <GenreField form={form} name="genre" />
       <TextField
         form={form}

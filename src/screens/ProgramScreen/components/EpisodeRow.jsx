@@ -7,6 +7,7 @@ import { useDispatch } from 'react-redux'
 import { showEpisode } from '../../../store/episodes/index.js'
 import { TOUCH_TARGET, useStyles, useTheme } from '../../../styles/index.js'
 import { Icon, ListRow, OnAirBadge, Text, Touchable, useFormat } from '../../../ui/index.js'
+import { DateTile } from '../../components/DateTile.jsx'
 import { useEpisodeWording } from '../../components/useEpisodeWording.js'
 
 export function EpisodeRow({ episode, now }) {
@@ -47,7 +48,7 @@ export function EpisodeRow({ episode, now }) {
           onPress={() => open({ along: true })}
           style={styles.along}
         >
-          <Icon name="motion-play-outline" color={colors.primary} />
+          <Icon name="headphones" color={colors.primary} />
           <Text variant="labelSmall" maxFontSizeMultiplier={1.2} style={styles.alongLabel}>
             {t('program.listenAlong')}
           </Text>
@@ -57,30 +58,10 @@ export function EpisodeRow({ episode, now }) {
   )
 }
 
-function DateTile({ date }) {
-  const styles = useStyles(makeStyles)
-  return (
-    <View style={styles.tile}>
-      <Text variant="labelSmall" quiet style={styles.month}>
-        {useFormat().month(date)}
-      </Text>
-      <Text variant="titleLarge">{Number(date.slice(-2))}</Text>
-    </View>
-  )
-}
-
 const makeStyles = ({ colors, radius, space, textScale }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1, paddingRight: space / 2 },
   badge: { marginRight: space * 1.5 },
-  tile: {
-    minWidth: space * 6,
-    alignItems: 'center',
-    padding: space / 2,
-    borderRadius: radius.medium,
-    backgroundColor: colors.surfaceVariant
-  },
-  month: { textTransform: 'uppercase' },
   along: {
     minHeight: TOUCH_TARGET,
     width: textScale > 1 ? 60 : 68,

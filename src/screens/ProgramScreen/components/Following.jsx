@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useAskForNotifications } from '../../../store/notifications/index.js'
 import { useSetFollowingMutation } from '../../../store/programs/index.js'
 import { useStyles } from '../../../styles/index.js'
 import { Button, Text, useErrorMessage, useToast } from '../../../ui/index.js'
@@ -9,6 +10,7 @@ import { Button, Text, useErrorMessage, useToast } from '../../../ui/index.js'
 function useFollowToggle(program) {
   const toast = useToast()
   const errorMessage = useErrorMessage()
+  const askForNotifications = useAskForNotifications()
   const [setFollowing] = useSetFollowingMutation()
   const [unconfirmed, setUnconfirmed] = useState()
   const wanted = useRef(undefined)
@@ -28,6 +30,7 @@ function useFollowToggle(program) {
     wanted.current = undefined
     setUnconfirmed(undefined)
     if (answer.error) toast(errorMessage(answer.error))
+    else if (sent) askForNotifications()
   }
 
   return [following, toggle]

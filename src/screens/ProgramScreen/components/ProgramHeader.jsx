@@ -10,6 +10,7 @@ import { coverRadius, ProgramCover } from '../../components/ProgramCover.jsx'
 import { genreAndDay } from '../../components/ProgramRow.jsx'
 import { useEpisodeWording } from '../../components/useEpisodeWording.js'
 import { useZoneName } from '../../components/useZoneName.js'
+import { MeetupsCard } from '../../MeetupScreens/components/MeetupsCard.jsx'
 import { Following } from './Following.jsx'
 
 const LONG_NAME = 24
@@ -39,6 +40,7 @@ export function ProgramHeader({ program }) {
           <Following program={program} />
         </View>
       </View>
+      <MeetupsCard programId={program.id} style={styles.meetups} />
       <SectionTitle>{t('program.episodes')}</SectionTitle>
       {isElsewhere(timeZone) && (
         <Text variant="bodySmall" quiet style={styles.zone}>
@@ -71,5 +73,6 @@ const makeStyles = ({ space }) => ({
   header: { flexDirection: 'row', gap: space * 2, padding: space * 2, paddingTop: space * 2.5 },
   words: { flex: 1 },
   shapes: { flex: 1, gap: space * 1.5 },
+  meetups: { marginHorizontal: space * 2 },
   zone: { marginTop: -space, marginBottom: space / 2, marginHorizontal: space * 2 }
 })

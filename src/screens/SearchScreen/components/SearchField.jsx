@@ -1,7 +1,8 @@
-import { debounce, omit } from 'es-toolkit'
-import { useEffect, useMemo, useRef, useState } from 'react'
+import { omit } from 'es-toolkit'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
+import { useDebouncedCallback } from 'use-debounce'
 
 import { TOUCH_TARGET, useStyles, useTheme } from '../../../styles/index.js'
 import { Icon, IconButton } from '../../../ui/index.js'
@@ -16,9 +17,7 @@ export function SearchField({ initialText, onSearch }) {
   const input = useRef(null)
   const [text, setText] = useState(initialText)
   const [focused, setFocused] = useState(false)
-
-  const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch])
-  useEffect(() => search.cancel, [search])
+  const search = useDebouncedCallback(onSearch, PAUSE_MS)
 
   function type(typed) {
     setText(typed)
