@@ -36,7 +36,8 @@ export async function markDeleted(tx, userId) {
 // Each step commits by itself, so no live room waits long, and each is harmless to repeat.
 export async function eraseUser(db, userId) {
   for (const episodeId of await episodesTouchedBy(db, userId)) {
-    await db.transaction(tx => eraseFromEpisode(tx, episodeId, userId))
+    let more = true
+    while (more) more = await db.transaction(tx => eraseFromEpisode(tx, episodeId, userId))
   }
   for (const erase of ERASURES) await db.transaction(tx => erase(tx, userId))
 }
