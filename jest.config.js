@@ -6,6 +6,8 @@ const UNCOMPILED = [
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   'immer',
+  'nanoid',
+  'path-to-regexp',
   'react-redux',
   'standard-navigation',
   'uuid'

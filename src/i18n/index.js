@@ -4,7 +4,7 @@ import 'intl-pluralrules'
 import { cloneDeep, mapValues, merge } from 'es-toolkit'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
-import { findBestLanguageTag } from 'react-native-localize'
+import { getLocales } from 'react-native-localize'
 
 import { en } from './resources/en/index.js'
 import { ja } from './resources/ja/index.js'
@@ -13,9 +13,9 @@ import { ja } from './resources/ja/index.js'
 export const LANGUAGE_NAMES = { en: 'English', ja: '日本語' }
 
 export const languageFor = setting =>
-  setting in LANGUAGE_NAMES
-    ? setting
-    : (findBestLanguageTag(Object.keys(LANGUAGE_NAMES))?.languageTag ?? 'en')
+  [setting, ...getLocales().map(locale => locale.languageCode), 'en'].find(
+    language => language in LANGUAGE_NAMES
+  )
 
 export const i18n = createInstance()
 

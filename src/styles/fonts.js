@@ -1,12 +1,15 @@
 import { mapValues } from 'es-toolkit'
 import { Platform } from 'react-native'
 
+const BROWSER_FALLBACKS =
+  '"Apple Color Emoji", "Segoe UI Emoji", "Noto Color Emoji", system-ui, sans-serif'
+
 // Each weight is a file of its own. Android would look for another file if it were given a weight,
-// and a browser must be told what to use for Japanese, which these files lack.
+// and a browser must be told what to use for emoji and Japanese, which these files lack.
 const face = (file, fontWeight) =>
   Platform.select({
     android: { fontFamily: file },
-    web: { fontFamily: `${file}, system-ui, sans-serif`, fontWeight },
+    web: { fontFamily: `${file}, ${BROWSER_FALLBACKS}`, fontWeight },
     default: { fontFamily: file, fontWeight }
   })
 

@@ -4,7 +4,8 @@ import { it } from 'node:test'
 import { codeIn } from '../support/codes.js'
 import { forBothApis } from './bothApis.js'
 
-const USER_FIELDS = 'createdAt email guidelinesAcceptedAt handle id language phone role status suspensionReason view'
+const USER_FIELDS =
+  'createdAt email guidelinesAcceptedAt handle id language phone role status suspensionReason view'
 const fieldsOf = record => Object.keys(record).sort().join(' ')
 const refusalOf = ({ status, body }) => `${status} ${body.error.code}`
 
@@ -14,7 +15,8 @@ forBothApis(world => {
     assert.equal(status, 202)
     return { challengeId: body.challengeId, code: codeIn(world.outbox().at(-1).text) }
   }
-  const signIn = async address => (await world.guest.post('/auth/session', await askForCode(address))).body
+  const signIn = async address =>
+    (await world.guest.post('/auth/session', await askForCode(address))).body
 
   it('tells a guest that it is up, and how codes can be sent', async () => {
     assert.equal((await world.guest.get('/health')).status, 200)
@@ -26,7 +28,10 @@ forBothApis(world => {
   it('takes a newcomer through the guidelines, and only then to a handle', async () => {
     const { token, user } = await signIn({ email: 'New@Example.com', language: 'ja' })
     assert.equal(fieldsOf(user), USER_FIELDS)
-    assert.deepEqual([user.email, user.language, user.handle, user.guidelinesAcceptedAt], ['new@example.com', 'ja', null, null])
+    assert.deepEqual(
+      [user.email, user.language, user.handle, user.guidelinesAcceptedAt],
+      ['new@example.com', 'ja', null, null]
+    )
 
     const newcomer = world.caller(token)
     const choose = () => newcomer.put('/me/handle', { handle: ' @night_owl ' })
@@ -56,8 +61,14 @@ forBothApis(world => {
 
   it('refuses a taken handle in any case, and any handle to the suspended', async () => {
     await world.listener({ handle: 'lighthouse' })
-    const [other, suspended] = [await world.listener(), await world.listener({ status: 'suspended' })]
-    assert.equal(refusalOf(await other.put('/me/handle', { handle: 'LightHouse' })), '409 handle_taken')
+    const [other, suspended] = [
+      await world.listener(),
+      await world.listener({ status: 'suspended' })
+    ]
+    assert.equal(
+      refusalOf(await other.put('/me/handle', { handle: 'LightHouse' })),
+      '409 handle_taken'
+    )
     assert.equal(refusalOf(await suspended.put('/me/handle', { handle: 'anew' })), '403 suspended')
   })
 

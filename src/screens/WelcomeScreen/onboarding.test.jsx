@@ -29,7 +29,10 @@ test('a newcomer signs in, accepts the guidelines, picks a free handle and reach
   await press('Send code')
   expect(screen.getByText(/We sent a code to new@example.com/)).toBeVisible()
 
-  await fill('8-digit code', lastCode(backend).replace(/\d/, digit => 9 - digit))
+  await fill(
+    '8-digit code',
+    lastCode(backend).replace(/\d/, digit => 9 - digit)
+  )
   expect(await screen.findByText(/That code is wrong/)).toBeVisible()
   await fill('8-digit code', fullWidth(lastCode(backend)))
   await press('I agree to the guidelines')
