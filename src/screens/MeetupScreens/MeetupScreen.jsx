@@ -24,10 +24,13 @@ const skeleton = (
   </View>
 )
 
-export function MeetupScreen({ route }) {
+// A notification can swap the meetup under an open screen.
+export const MeetupScreen = ({ route: { params } }) => <Meetup key={params.meetupId} id={params.meetupId} />
+
+function Meetup({ id }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
-  const query = useGetMeetupQuery(route.params.meetupId)
+  const query = useGetMeetupQuery(id)
   const meetup = query.error?.status === 404 ? undefined : query.data
   const hosting = useSelector(selectUserId) === meetup?.hostId
   const menu = useMeetupMenu(meetup)

@@ -18,7 +18,7 @@ export function useMeetupWording() {
       const time = format.time(startsAt, timeZone)
       return isEqual(wallClock(startsAt, timeZone), wallClock(startsAt, deviceTimeZone()))
         ? time
-        : t('meetups.zonedTime', { time, zone: zoneName(timeZone) })
+        : t('meetups.zonedTime', { time, zone: zoneName(timeZone), context: timeZone })
     },
     seats: meetup =>
       seatsLeft(meetup) > 0

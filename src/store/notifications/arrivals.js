@@ -18,10 +18,10 @@ export const notificationArrived = notification => dispatch => {
   )
 }
 
-// For when some may have been missed. Resolves with those that are unread.
+// For when some, and the meetup changes they tell of, may have been missed. Gives the unread ones.
 export const refreshNotifications = () => async dispatch => {
   const { invalidateTags, getRunningQueryThunk } = notificationsApi.util
   await dispatch(getRunningQueryThunk('getUnreadNotifications'))
-  dispatch(invalidateTags(['Notification']))
+  dispatch(invalidateTags(['Notification', 'Meetup']))
   return (await dispatch(getRunningQueryThunk('getUnreadNotifications')))?.data ?? []
 }
