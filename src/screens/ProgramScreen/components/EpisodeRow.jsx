@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux'
 
 import { showEpisode } from '../../../store/episodes/index.js'
 import { TOUCH_TARGET, useStyles, useTheme } from '../../../styles/index.js'
-import { Icon, ListRow, OnAirBadge, Text, Touchable, useFormat } from '../../../ui/index.js'
+import { Icon, ListRow, OnAirBadge, Text, Touchable } from '../../../ui/index.js'
 import { DateTile } from '../../components/DateTile.jsx'
 import { useEpisodeWording } from '../../components/useEpisodeWording.js'
 
