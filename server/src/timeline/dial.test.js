@@ -129,6 +129,7 @@ for (const [kind, startedAgo] of [
   it(`keeps every total exact through any change to an episode with ${kind}`, async () => {
     const { show, ann, bob, cy } = await openShow(server, { startedAgo })
     const people = [ann, bob, cy]
+    const viewer = await server.listener()
     const posts = []
     for (let place = 0; place < 9; place++) {
       const post = await show.post(people[place % 3], 'Hm', { moment: place * 130, ...withPoll() })
@@ -169,14 +170,15 @@ for (const [kind, startedAgo] of [
     )
     for (const [change, ...args] of fc.sample(step, { seed: 11, numRuns: 40 })) {
       await change(...args)
-      await assertTotals(show, await server.listener())
+      await assertTotals(show, viewer)
     }
 
     for (const person of people) {
       assert.deepEqual(await episodesTouchedBy(server.db, person.id), [show.id])
-      await inTransaction(eraseFromEpisode, show.id, person.id)
+      while (await inTransaction(eraseFromEpisode, show.id, person.id))
+        await assertTotals(show, viewer)
       assert.deepEqual(await episodesTouchedBy(server.db, person.id), [])
-      await assertTotals(show, await server.listener())
+      await assertTotals(show, viewer)
     }
   })
 }

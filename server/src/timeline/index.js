@@ -1,6 +1,7 @@
 export { readFeedChanges, readFeedHeads, readVoters } from './read/changes.js'
 export { readPosts, readPostsForReview } from './read/posts.js'
 export { postSchema } from './schemas.js'
+export { episodesTouchedBy, eraseFromEpisode } from './write/erase.js'
 export { refreshLastPostAt } from './write/lastPost.js'
 export { episodeCorrected, recountEpisode } from './write/recount.js'
-export { episodesTouchedBy, eraseFromEpisode, removePosts, restorePosts } from './write/removal.js'
+export { removePosts, restorePosts } from './write/removal.js'

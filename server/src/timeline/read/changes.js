@@ -50,6 +50,7 @@ const CHANGE = jsonObject({
     FROM polls poll WHERE poll.post_id = post.id) END`
 })
 
+// Bounding the versions on both sides lets PostgreSQL keep one plan for every tick.
 const READ_CHANGES = {
   name: 'read-feed-changes',
   text: `
@@ -57,7 +58,8 @@ const READ_CHANGES = {
       to_json(ARRAY(${viewersKeptFromEpisode('episode')})) AS kept_from,
       to_json(ARRAY(
         SELECT ${CHANGE} FROM posts post
-        WHERE post.episode_id = $1 AND post.version > coalesce($3::integer, $2::integer)
+        WHERE post.episode_id = episode.id
+          AND post.version > coalesce($3::integer, $2::integer) AND post.version <= episode.version
         ORDER BY post.version)) AS changes,
       CASE WHEN $4::integer IS NOT NULL THEN ${dialStart('episode')} END AS start_at,
       CASE WHEN $4 < episode.version THEN ${bucketsHaving('episode', 'max(bucket.version) > $4')}

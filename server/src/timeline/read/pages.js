@@ -10,10 +10,14 @@ import { jsonObject, onTimelineOf, postJson } from '../postJson.js'
 import { LARGEST_INTEGER } from '../schemas.js'
 import { snapshotReader } from './snapshot.js'
 
+// The planner is not shown the limit. It takes tonight's episode for an average one, and if that
+// has less than a page of posts it would sort them all instead of walking the index.
+const limitTo = count => `LIMIT (SELECT ${count}::integer)`
+
 const postsWhere = (condition, order, limit) => `to_json(ARRAY(
   SELECT ${postJson('$1', 'post')} FROM posts post
   WHERE post.episode_id = $2 AND ${condition} AND ${onTimelineOf('$1', 'post')}
-  ORDER BY ${order} LIMIT ${limit}))`
+  ORDER BY ${order} ${limitTo(limit)}))`
 
 const readSides = snapshotReader(
   'posts-on-both-sides',
@@ -80,7 +84,7 @@ const readChanged = snapshotReader(
     })}
     FROM posts post
     WHERE post.episode_id = $2 AND post.version > $3 AND NOT ${postHidden('$1', 'post')}
-    ORDER BY post.version LIMIT $4)) AS changed`
+    ORDER BY post.version ${limitTo('$4')})) AS changed`
 )
 
 async function readSince(db, viewer, episodeId, { since, limit }) {

@@ -3,9 +3,7 @@ import { sortBy } from 'es-toolkit'
 
 import { changeFeed, restamp } from './feed.js'
 import { refreshLastPostAt } from './lastPost.js'
-import { applyReactions } from './reactions.js'
 import { keepingDialAligned, tallyPosts } from './tally.js'
-import { changeVotes } from './votes.js'
 
 const idsOf = rows => rows.map(row => row.id)
 
@@ -56,7 +54,7 @@ export const removePosts = (tx, postIds) => setStatusEverywhere(tx, postIds, 're
 export const restorePosts = (tx, postIds) => setStatusEverywhere(tx, postIds, 'visible')
 
 // The row stays, empty, so that the feed can tell of it and its clientId can't be used again.
-async function deletePosts(tx, feed, postIds) {
+export async function deletePosts(tx, feed, postIds) {
   const ids = await setStatus(tx, feed, postIds, 'deleted')
   await tx.query(
     `WITH reactions AS (DELETE FROM reactions WHERE post_id = ANY($1)),
@@ -70,42 +68,3 @@ async function deletePosts(tx, feed, postIds) {
 
 export const deletePost = (tx, { id, episodeId }) =>
   changeFeed(tx, episodeId, feed => deletePosts(tx, feed, [id]))
-
-export async function episodesTouchedBy(db, userId) {
-  const rows = await db.rows(
-    `SELECT episode_id AS id FROM posts WHERE author_id = $1
-     UNION SELECT episode_id FROM posts WHERE id IN (
-       SELECT post_id FROM reactions WHERE user_id = $1
-       UNION SELECT post_id FROM votes JOIN polls ON polls.id = poll_id WHERE user_id = $1)`,
-    [userId]
-  )
-  return idsOf(rows)
-}
-
-export const eraseFromEpisode = (tx, episodeId, userId) =>
-  changeFeed(tx, episodeId, async feed => {
-    const params = [episodeId, userId]
-
-    const reactions = await tx.rows(
-      `SELECT post_id, user_id, emoji_key, false AS wanted
-       FROM reactions JOIN posts ON posts.id = post_id WHERE episode_id = $1 AND user_id = $2`,
-      params
-    )
-    if (reactions.length > 0) await applyReactions(tx, feed, reactions)
-
-    await changeVotes(
-      tx,
-      feed,
-      `DELETE FROM votes USING polls JOIN posts ON posts.id = polls.post_id
-       WHERE polls.id = poll_id AND episode_id = $1 AND user_id = $2
-       RETURNING poll_id, option_index, -1 AS delta`,
-      params
-    )
-
-    const posts = await tx.rows(
-      `UPDATE posts SET author_id = NULL, client_id = NULL
-       WHERE episode_id = $1 AND author_id = $2 RETURNING id`,
-      params
-    )
-    await deletePosts(tx, feed, idsOf(posts))
-  })
