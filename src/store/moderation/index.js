@@ -7,6 +7,8 @@ const providesTags = ['Moderation']
 // An action may take down or bring back anything that the operator has on screen elsewhere.
 const TOUCHED = ['Moderation', 'Program', 'Episode', 'Meetup']
 
+const reportPath = id => `/moderation/reports/${encodeURIComponent(id)}`
+
 const moderationApi = api.enhanceEndpoints({ addTagTypes: TOUCHED }).injectEndpoints({
   endpoints(build) {
     const list = path => pagedList(build, { query: () => ({ path }), providesTags })
@@ -19,14 +21,14 @@ const moderationApi = api.enhanceEndpoints({ addTagTypes: TOUCHED }).injectEndpo
         providesTags
       }),
       getReportCase: build.query({
-        query: reportId => ({ path: `/moderation/reports/${reportId}` }),
+        query: reportId => ({ path: reportPath(reportId) }),
         providesTags
       }),
       getReportQueue: list('/moderation/reports'),
       getSuspensions: list('/moderation/suspensions'),
       getModerationLog: list('/moderation/log'),
       reviewReport: action(({ reportId, decision, body }) => ({
-        path: `/moderation/reports/${reportId}/${decision}`,
+        path: `${reportPath(reportId)}/${decision}`,
         body
       })),
       liftSuspension: action(userId => ({ path: `/moderation/suspensions/${userId}/lift` })),

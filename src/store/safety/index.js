@@ -3,7 +3,9 @@ import { refreshUser, signedOut } from '../session/index.js'
 
 export const { useGetProfileQuery, useGetBlocksInfiniteQuery } = api.injectEndpoints({
   endpoints: build => ({
-    getProfile: build.query({ query: userId => ({ path: `/users/${userId}` }) }),
+    getProfile: build.query({
+      query: userId => ({ path: `/users/${encodeURIComponent(userId)}` })
+    }),
     getBlocks: pagedList(build, { query: () => ({ path: '/me/blocks' }) })
   })
 })
@@ -16,9 +18,11 @@ const changeView = call => async dispatch => {
   return result
 }
 
-export const blockUser = userId => changeView({ method: 'PUT', path: `/me/blocks/${userId}` })
+const blockPath = userId => `/me/blocks/${encodeURIComponent(userId)}`
 
-export const unblockUser = userId => changeView({ method: 'DELETE', path: `/me/blocks/${userId}` })
+export const blockUser = userId => changeView({ method: 'PUT', path: blockPath(userId) })
+
+export const unblockUser = userId => changeView({ method: 'DELETE', path: blockPath(userId) })
 
 export const sendReport = body => changeView({ method: 'POST', path: '/reports', body })
 
