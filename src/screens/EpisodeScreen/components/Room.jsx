@@ -1,8 +1,9 @@
 import { memo, useMemo, useRef } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useStyles } from '../../../styles/index.js'
 import { useFormat } from '../../../ui/index.js'
 import { HiddenAhead } from './along/HiddenAhead.jsx'
 import { Player } from './along/Player.jsx'
@@ -20,6 +21,7 @@ const ROOMY_HEIGHT = 480
 
 export const Room = memo(function Room({ episode, along, onAir }) {
   const format = useFormat()
+  const styles = useStyles(makeStyles)
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height)
@@ -44,6 +46,7 @@ export const Room = memo(function Room({ episode, along, onAir }) {
       >
         <View style={styles.stage}>
           {along ? <Player showsDial={showsDial} /> : showsDial && <TimelineDial />}
+          <View style={styles.rule} />
           <Posts listRef={list} />
           {along && <HiddenAhead onAir={onAir} />}
         </View>
@@ -53,4 +56,9 @@ export const Room = memo(function Room({ episode, along, onAir }) {
   )
 })
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, stage: { flex: 1, overflow: 'hidden' } })
+const makeStyles = ({ colors }) => ({
+  fill: { flex: 1 },
+  stage: { flex: 1, overflow: 'hidden' },
+  // Lies over the first row's own line, so the two never show as one thick one.
+  rule: { height: 1, marginBottom: -1, zIndex: 1, backgroundColor: colors.outlineVariant }
+})

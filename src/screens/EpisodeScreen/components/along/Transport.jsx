@@ -87,9 +87,10 @@ const makeStyles = ({ faces, radius, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space * 0.75,
+    marginTop: -space / 2,
     paddingLeft: space * 2.5,
     paddingRight: space,
-    paddingBottom: space * 0.75
+    paddingBottom: space
   },
   cramped: { gap: 0, paddingLeft: space * 1.75, paddingRight: 0 },
   clock: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.small },

@@ -1,9 +1,10 @@
 import { EMOJI } from '@dialglow/rules/posts'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Text } from 'react-native'
 
 import { useStyles } from '../../../../styles/index.js'
-import { Text, Touchable } from '../../../../ui/index.js'
+import { Touchable } from '../../../../ui/index.js'
 import { DIAL } from './dialColors.js'
 import { CELL_GAP, CELL_HEIGHT, CELL_TOP, LABEL_TOP } from './dialSizes.js'
 

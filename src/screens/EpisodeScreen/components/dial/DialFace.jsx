@@ -34,9 +34,7 @@ export function DialFace({ onLayout, children }) {
 
 const makeStyles = ({ dark, fonts, space }) => ({
   glow: {
-    marginHorizontal: space * 1.5,
-    marginTop: space * 1.5,
-    marginBottom: space,
+    margin: space * 1.5,
     borderRadius: 15,
     borderWidth: 1,
     borderColor: DIAL.rim,

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, Text, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import useLatestCallback from 'use-latest-callback'
 
@@ -20,6 +20,8 @@ import { ListEnd, ListStart } from './ListEdges.jsx'
 import { useFollowing } from './useFollowing.js'
 import { useHand } from './useHand.js'
 import { usePacedRows } from './usePacedRows.js'
+import { useArrivals, useScreenReaderIsOn } from './useScreenReader.js'
+import { useTabOrder } from './useTabOrder.js'
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true }
 const LONGEST_GLIDE = 3
@@ -58,11 +60,14 @@ export function PostList({ ref, episodeId, timeline }) {
     place.current = postId
   })
   const hand = useHand(reportPlace)
+  const screenReaderIsOn = useScreenReaderIsOn()
+  const [announcement, noteArrivals] = useArrivals()
   const following = useFollowing({
     list,
     hand,
     startsAtEnd: !ids.includes(targetId),
-    canFollow: !hasNewer
+    // Following would recycle the row that is being read aloud.
+    canFollow: !hasNewer && !screenReaderIsOn
   })
   const { isFollowing, keepAtEnd } = following
   const paced = usePacedRows({
@@ -70,12 +75,16 @@ export function PostList({ ref, episodeId, timeline }) {
     draftIds,
     isFollowing,
     hand,
-    onStep: added => following.setGliding(isFollowing && added <= LONGEST_GLIDE && !reducedMotion)
+    onStep(added) {
+      following.setGliding(isFollowing && added <= LONGEST_GLIDE && !reducedMotion)
+      noteArrivals(added)
+    }
   })
   useEffect(reportPlace, [reportPlace, isFollowing])
 
   const showLatest = useLatestCallback(() => {
     if (hasNewer) return
+    place.current = undefined
     hand.lift()
     paced.hurry()
     following.setFollowing(true)
@@ -85,6 +94,12 @@ export function PostList({ ref, episodeId, timeline }) {
   useEffect(() => {
     if (target?.postId === null) showLatest()
   }, [target, showLatest])
+
+  const tabOrder = useTabOrder({
+    isFollowing,
+    onEnter: () => following.setFollowing(false),
+    onLeave: showLatest
+  })
 
   const onLoad = useLatestCallback(() => {
     isLaidOut.current = true
@@ -126,6 +141,8 @@ export function PostList({ ref, episodeId, timeline }) {
       <FlashList
         ref={list}
         testID="timeline"
+        // Gives a browser's screen reader the recycled rows in their order.
+        aria-owns={paced.rows.join(' ') || undefined}
         data={data}
         renderItem={renderRow}
         keyExtractor={keyOf}
@@ -148,10 +165,17 @@ export function PostList({ ref, episodeId, timeline }) {
         onCommitLayoutEffect={keepAtEnd}
         onContentSizeChange={onContentSizeChange}
         keyboardShouldPersistTaps="handled"
+        {...tabOrder}
       />
+      <View aria-live="polite" style={styles.unseen}>
+        <Text key={announcement?.serial}>{announcement?.text}</Text>
+      </View>
       {!isFollowing && <LatestPill />}
     </View>
   )
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } })
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 }
+})

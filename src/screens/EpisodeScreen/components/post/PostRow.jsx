@@ -27,6 +27,7 @@ export const PostRow = memo(function PostRow({ postId, isTarget }) {
 
   return (
     <RowFrame
+      id={postId}
       testID="post"
       handle={post.authorHandle}
       note={
