@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux'
 
 import { selectDraftIds } from '../../../../store/drafts/index.js'
 import { EmptyState, useErrorMessage } from '../../../../ui/index.js'
-import { DraftRow } from '../post/DraftRow.jsx'
+import { DraftRow } from '../../../components/DraftRow.jsx'
 
 // Says why there are no posts. Drafts stay in sight below, whatever the reason.
-export function NoPosts({ episodeId, children }) {
+export function NoPosts({ episodeId, onEditDraft, children }) {
   const draftIds = useSelector(state => selectDraftIds(state, episodeId))
   const view = useRef(null)
 
@@ -21,7 +21,7 @@ export function NoPosts({ episodeId, children }) {
     >
       {children}
       {draftIds.map(draftId => (
-        <DraftRow key={draftId} draftId={draftId} />
+        <DraftRow key={draftId} draftId={draftId} onEdit={onEditDraft} />
       ))}
     </ScrollView>
   )

@@ -13,8 +13,9 @@ import {
   selectPostIds
 } from '../../../../store/timeline/index.js'
 import { useTheme } from '../../../../styles/index.js'
-import { DraftRow } from '../post/DraftRow.jsx'
+import { DraftRow } from '../../../components/DraftRow.jsx'
 import { PostRow } from '../post/PostRow.jsx'
+import { useRoom } from '../RoomContext.js'
 import { LatestPill } from './LatestPill.jsx'
 import { ListEnd, ListStart } from './ListEdges.jsx'
 import { useFollowing } from './useFollowing.js'
@@ -43,6 +44,7 @@ export function PostList({ ref, episodeId, timeline }) {
   const { t } = useTranslation()
   const { reducedMotion } = useTheme()
   const dispatch = useDispatch()
+  const { actions } = useRoom()
   const ids = useSelector(state => selectPostIds(state, episodeId))
   const draftIds = useSelector(state => selectDraftIds(state, episodeId))
   const { hasNewer, target } = timeline
@@ -128,11 +130,11 @@ export function PostList({ ref, episodeId, timeline }) {
   const renderRow = useCallback(
     ({ item }) =>
       item.draftId ? (
-        <DraftRow draftId={item.draftId} />
+        <DraftRow draftId={item.draftId} onEdit={actions.editDraft} />
       ) : (
         <PostRow postId={item} isTarget={item === targetId} />
       ),
-    [targetId]
+    [targetId, actions]
   )
   const targetIndex = data.indexOf(targetId)
 

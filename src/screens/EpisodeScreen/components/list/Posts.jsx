@@ -38,7 +38,7 @@ export function Posts({ listRef }) {
 
   if (timeline.status === 'failed') {
     return (
-      <NoPosts episodeId={episodeId}>
+      <NoPosts episodeId={episodeId} onEditDraft={actions.editDraft}>
         <LoadFailure error={timeline.error} onRetry={() => dispatch(retryTimeline(episodeId))} />
       </NoPosts>
     )
@@ -48,7 +48,7 @@ export function Posts({ listRef }) {
   if (!isEmpty) return <PostList key={jumps} ref={listRef} {...{ episodeId, timeline }} />
 
   return (
-    <NoPosts episodeId={episodeId}>
+    <NoPosts episodeId={episodeId} onEditDraft={actions.editDraft}>
       {along ? (
         <EmptyState
           icon="headphones"

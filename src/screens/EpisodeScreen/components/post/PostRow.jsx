@@ -5,13 +5,13 @@ import { useSelector } from 'react-redux'
 import { selectPost } from '../../../../store/timeline/index.js'
 import { useStyles } from '../../../../styles/index.js'
 import { Text } from '../../../../ui/index.js'
+import { PostFrame } from '../../../components/PostFrame.jsx'
 import { useRoom } from '../RoomContext.js'
 import { MomentChip } from './MomentChip.jsx'
 import { Poll } from './Poll.jsx'
 import { PostText } from './PostText.jsx'
 import { Quote } from './Quote.jsx'
 import { Reactions } from './Reactions.jsx'
-import { RowFrame } from './RowFrame.jsx'
 import { Spotlight } from './Spotlight.jsx'
 
 // Selects its own post, so that a reaction redraws this row and no other.
@@ -26,7 +26,7 @@ export const PostRow = memo(function PostRow({ postId, isTarget }) {
   const time = along ? format.moment(post.moment) : clockTime(post.createdAt)
 
   return (
-    <RowFrame
+    <PostFrame
       id={postId}
       testID="post"
       handle={post.authorHandle}
@@ -52,7 +52,7 @@ export const PostRow = memo(function PostRow({ postId, isTarget }) {
           <Reactions post={post} />
         </>
       )}
-    </RowFrame>
+    </PostFrame>
   )
 })
 

@@ -7,8 +7,8 @@ import useLatestCallback from 'use-latest-callback'
 
 import { TOUCH_TARGET, useStyles, useTheme } from '../../../../styles/index.js'
 import { Touchable } from '../../../../ui/index.js'
+import { ROW_INDENT } from '../../../components/PostFrame.jsx'
 import { useRoom } from '../RoomContext.js'
-import { ROW_INDENT } from './RowFrame.jsx'
 
 const scaled = scale => ({ transform: [{ scale }] })
 const POP = {

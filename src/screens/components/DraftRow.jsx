@@ -1,32 +1,20 @@
+import { useNavigation } from '@react-navigation/native'
 import { compact } from 'es-toolkit'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { useNavigation } from '@react-navigation/native'
 
-import {
-  discardDraft,
-  retryDraft,
-  selectDraft,
-  selectDraftHold
-} from '../../../../store/drafts/index.js'
-import { selectUser } from '../../../../store/session/index.js'
-import { useStyles, useTheme } from '../../../../styles/index.js'
-import {
-  Button,
-  Icon,
-  Text,
-  useActionMenu,
-  useConfirm,
-  useErrorMessage
-} from '../../../../ui/index.js'
-import { useRoom } from '../RoomContext.js'
-import { RowFrame } from './RowFrame.jsx'
+import { discardDraft, retryDraft, selectDraft, selectDraftHold } from '../../store/drafts/index.js'
+import { selectUser } from '../../store/session/index.js'
+import { useStyles, useTheme } from '../../styles/index.js'
+import { Button, Icon, Text, useActionMenu, useConfirm, useErrorMessage } from '../../ui/index.js'
+import { PostFrame } from './PostFrame.jsx'
 
 const ICONS = { sending: 'send-outline', waiting: 'clock-outline', refused: 'alert-circle-outline' }
 
-export const DraftRow = memo(function DraftRow({ draftId }) {
+// Beside a composer it takes `onEdit`, and away from its episode `onOpen`.
+export const DraftRow = memo(function DraftRow({ draftId, onEdit, onOpen }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const styles = useStyles(makeStyles)
@@ -35,8 +23,6 @@ export const DraftRow = memo(function DraftRow({ draftId }) {
   const confirm = useConfirm()
   const openMenu = useActionMenu()
   const errorMessage = useErrorMessage()
-  // A draft outlives its episode, and then there is no room or composer around it.
-  const room = useRoom()
   const user = useSelector(selectUser)
   const draft = useSelector(state => selectDraft(state, draftId))
   const hold = useSelector(selectDraftHold)
@@ -63,17 +49,18 @@ export const DraftRow = memo(function DraftRow({ draftId }) {
       label: t('general.retry'),
       onPress: () => dispatch(retryDraft(draftId))
     },
-    room &&
+    onOpen && { icon: 'radio', label: t('draft.open'), onPress: () => onOpen(draft) },
+    onEdit &&
       user.status !== 'suspended' && {
         icon: 'pencil-outline',
         label: t('general.edit'),
-        onPress: () => room.actions.editDraft(draft)
+        onPress: () => onEdit(draft)
       },
     { icon: 'delete-outline', label: t('general.discard'), onPress: discard }
   ])
 
   return (
-    <RowFrame
+    <PostFrame
       testID="draft"
       handle={user.handle}
       note={
@@ -111,7 +98,7 @@ export const DraftRow = memo(function DraftRow({ draftId }) {
           ))}
         </View>
       )}
-    </RowFrame>
+    </PostFrame>
   )
 })
 

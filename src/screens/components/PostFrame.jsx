@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { TOUCH_TARGET, useStyles } from '../../../../styles/index.js'
-import { Avatar, Icon, Text, Touchable } from '../../../../ui/index.js'
+import { TOUCH_TARGET, useStyles } from '../../styles/index.js'
+import { Avatar, Icon, Text, Touchable } from '../../ui/index.js'
 
 const AVATAR = 36
 export const ROW_INDENT = AVATAR + 12
 
 // What posts and drafts share: who wrote it, a note beside the name, a menu, and the body.
-export function RowFrame({ handle, note, backdrop, onAuthor, onMenu, children, ...props }) {
+export function PostFrame({ handle, note, backdrop, onAuthor, onMenu, children, ...props }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
 
