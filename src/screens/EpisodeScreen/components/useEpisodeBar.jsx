@@ -2,6 +2,7 @@ import { secondsAired } from '@dialglow/rules/clock'
 import { useNavigation } from '@react-navigation/native'
 import { compact } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector, useStore } from 'react-redux'
 
 import { play, selectMoment, tuneIn } from '../../../store/listening/index.js'
@@ -9,12 +10,14 @@ import { selectServerNow } from '../../../store/runtime/index.js'
 import { selectUser } from '../../../store/session/index.js'
 import { selectSettings, settingsChanged } from '../../../store/settings/index.js'
 import { selectListeners } from '../../../store/timeline/index.js'
+import { useTheme } from '../../../styles/index.js'
 import { OnAirBadge, useFormat, useToast } from '../../../ui/index.js'
 import { useRemoveEpisode } from '../../components/useRemoveEpisode.js'
 import { useShareLink } from '../../components/useShareLink.js'
 
 // Someone who steps out of the live room is on a stream, which runs about this far behind.
 const STREAM_DELAY_SECONDS = 30
+const ROOM_FOR_BOTH = 375
 
 // The top bar's words, button and menu.
 export function useEpisodeBar({ episode, started, onAir, along }) {
@@ -23,6 +26,8 @@ export function useEpisodeBar({ episode, started, onAir, along }) {
   const navigation = useNavigation()
   const dispatch = useDispatch()
   const store = useStore()
+  const { textScale } = useTheme()
+  const { width } = useWindowDimensions()
   const toast = useToast()
   const share = useShareLink()
   const removeEpisode = useRemoveEpisode()
@@ -55,7 +60,8 @@ export function useEpisodeBar({ episode, started, onAir, along }) {
   return {
     title: programName,
     subtitle: compact([
-      day,
+      // Where only one fits, the crowd says more than today's date.
+      !(listeners && width / textScale < ROOM_FOR_BOTH) && day,
       listeners ? t('timeline.listening', { count: listeners }) : episode.title
     ]).join(' · '),
     badge: onAir && <OnAirBadge />,

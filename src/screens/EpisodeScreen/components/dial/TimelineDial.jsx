@@ -1,4 +1,4 @@
-import { bucketIndex, bucketStart } from '@dialglow/rules/buckets'
+import { BUCKET_SECONDS, bucketIndex, bucketStart } from '@dialglow/rules/buckets'
 import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 import { memo, useCallback, useMemo } from 'react'
 import { useSelector } from 'react-redux'
@@ -14,7 +14,7 @@ const NEEDLE_STEP = 10
 
 // The dial over the ordinary timeline: clock times, and a needle at the posts in view.
 export const TimelineDial = memo(function TimelineDial() {
-  const { episode, clockTime, actions } = useRoom()
+  const { episode, clockTime, format, actions } = useRoom()
   const { data: heatmap } = useGetHeatmapQuery(episode.id)
   const now = useServerNow()
 
@@ -29,8 +29,11 @@ export const TimelineDial = memo(function TimelineDial() {
   )
 
   const timeOf = useCallback(
-    (index, length) => (startAt ? clockTime(bucketStart(index, startAt), length) : ''),
-    [startAt, clockTime]
+    (index, length) =>
+      startAt
+        ? clockTime(bucketStart(index, startAt), length)
+        : format.moment(index * BUCKET_SECONDS),
+    [startAt, clockTime, format]
   )
   const onPress = useCallback(
     index => actions.showTime(bucketStart(index, startAt)),

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react'
+import { useCallback, useEffect, useImperativeHandle, useMemo, useReducer, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -18,6 +18,8 @@ import { PostRow } from '../post/PostRow.jsx'
 import { useRoom } from '../RoomContext.js'
 import { LatestPill } from './LatestPill.jsx'
 import { ListEnd, ListStart } from './ListEdges.jsx'
+import { indexBeingRead } from './measures.js'
+import { useAnchor } from './useAnchor.js'
 import { useFollowing } from './useFollowing.js'
 import { useHand } from './useHand.js'
 import { usePacedRows } from './usePacedRows.js'
@@ -26,18 +28,9 @@ import { useTabOrder } from './useTabOrder.js'
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true }
 const LONGEST_GLIDE = 3
-// A row with no more than this left in view isn't the one being read.
-const SLIVER = 24
 
 const keyOf = row => (row.draftId ? `draft ${row.draftId}` : row)
 const typeOf = row => (row.draftId ? 'draft' : 'post')
-
-function topIndexOf(list) {
-  const index = list.getFirstVisibleIndex()
-  const { y = 0, height = Infinity } = list.getLayout(index) ?? {}
-  const left = y + height + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset()
-  return Math.max(0, left > SLIVER ? index : index + 1)
-}
 
 // Opens at the timeline's target, so it is mounted anew for each jump.
 export function PostList({ ref, episodeId, timeline }) {
@@ -52,12 +45,12 @@ export function PostList({ ref, episodeId, timeline }) {
 
   const list = useRef(null)
   const place = useRef(undefined)
-  const isLaidOut = useRef(false)
+  const [isLaidOut, onLoad] = useReducer(() => true, false)
 
   const reportPlace = useLatestCallback(() => {
-    if (!isLaidOut.current) return
+    if (!isLaidOut) return
     const isMoving = following.isFollowing && !hand.isDown()
-    const postId = isMoving ? null : (paced.rows[topIndexOf(list.current)] ?? null)
+    const postId = isMoving ? null : (paced.rows[indexBeingRead(list.current)] ?? null)
     if (postId !== place.current) dispatch(placeChanged({ episodeId, postId }))
     place.current = postId
   })
@@ -82,7 +75,7 @@ export function PostList({ ref, episodeId, timeline }) {
       noteArrivals(added)
     }
   })
-  useEffect(reportPlace, [reportPlace, isFollowing])
+  useEffect(reportPlace, [reportPlace, isFollowing, isLaidOut])
 
   const showLatest = useLatestCallback(() => {
     if (hasNewer) return
@@ -103,20 +96,18 @@ export function PostList({ ref, episodeId, timeline }) {
     onLeave: showLatest
   })
 
-  const onLoad = useLatestCallback(() => {
-    isLaidOut.current = true
-    reportPlace()
-  })
+  const anchor = useAnchor(list, paced.rows)
   const onScroll = useLatestCallback(({ nativeEvent }) => {
+    // A browser's last scroll event can come after the list has gone.
+    if (!list.current) return
     following.noteScroll(nativeEvent)
+    if (following.isReading()) anchor.remember(nativeEvent.contentOffset.y)
+    else anchor.forget()
     reportPlace()
   })
-  const onContentSizeChange = useLatestCallback((_, length) => {
-    // A list too short to scroll is at its end, wherever it opened.
-    const fits = isLaidOut.current && length <= list.current.getWindowSize().height + 1
-    if (fits && !hasNewer) following.setFollowing(true)
-    keepAtEnd()
-  })
+  const holdPlace = useLatestCallback(() =>
+    following.isReading() ? anchor.restore() : keepAtEnd()
+  )
   const onStartReached = useLatestCallback(() => {
     if (paced.hasEarlier) paced.showEarlier()
     dispatch(loadOlder(episodeId))
@@ -164,8 +155,8 @@ export function PostList({ ref, episodeId, timeline }) {
         onScrollBeginDrag={hand.press}
         onScrollEndDrag={hand.lift}
         onLayout={keepAtEnd}
-        onCommitLayoutEffect={keepAtEnd}
-        onContentSizeChange={onContentSizeChange}
+        onCommitLayoutEffect={holdPlace}
+        onContentSizeChange={keepAtEnd}
         keyboardShouldPersistTaps="handled"
         {...tabOrder}
       />

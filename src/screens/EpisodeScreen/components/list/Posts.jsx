@@ -27,7 +27,7 @@ function useJumpCount(timeline) {
 export function Posts({ listRef }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { episode, along, actions } = useRoom()
+  const { episode, along, isCramped, actions } = useRoom()
   const episodeId = episode.id
   const timeline = useSelector(state => selectTimeline(state, episodeId))
   const isEmpty = useSelector(
@@ -51,13 +51,13 @@ export function Posts({ listRef }) {
     <NoPosts episodeId={episodeId} onEditDraft={actions.editDraft}>
       {along ? (
         <EmptyState
-          icon="headphones"
+          icon={!isCramped && 'headphones'}
           title={t('along.empty.title')}
           message={t('along.empty.message')}
         />
       ) : (
         <EmptyState
-          icon="message-text-outline"
+          icon={!isCramped && 'message-text-outline'}
           title={t('timeline.empty.title')}
           message={t('timeline.empty.message')}
           actions={[{ label: t('timeline.empty.write'), onPress: actions.write }]}

@@ -7,13 +7,14 @@ import { useServerNow } from '../../../../store/runtime/index.js'
 import { selectUserId } from '../../../../store/session/index.js'
 import { TOUCH_TARGET, useStyles, useTheme } from '../../../../styles/index.js'
 import { Button, Icon, Text, Touchable } from '../../../../ui/index.js'
+import { ROW_INDENT } from '../../../components/PostFrame.jsx'
 import { useRoom } from '../RoomContext.js'
 
 // Voting changes no heights, so the room doesn't shift when the results come in.
 export function Poll({ post }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
-  const { format, actions } = useRoom()
+  const { format, isCramped, actions } = useRoom()
   const isAuthor = useSelector(selectUserId) === post.authorId
   const now = useServerNow()
 
@@ -27,7 +28,11 @@ export function Poll({ post }) {
   }
 
   return (
-    <View role="group" aria-label={t('poll.title')} style={styles.poll}>
+    <View
+      role="group"
+      aria-label={t('poll.title')}
+      style={[styles.poll, isCramped && styles.fullWidth]}
+    >
       {options.map((option, index) => (
         <Option
           key={index}
@@ -82,6 +87,7 @@ function Option({ option, percent, isMine, onPress }) {
 
 const makeStyles = ({ colors, space, textScale }) => ({
   poll: { gap: space * 0.75, marginTop: space },
+  fullWidth: { marginLeft: -ROW_INDENT },
   option: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
@@ -101,7 +107,7 @@ const makeStyles = ({ colors, space, textScale }) => ({
     paddingHorizontal: space * 1.5,
     paddingVertical: space / 2
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   tick: { minWidth: 16, flexGrow: 1 },
   percent: { minWidth: 36 * textScale, textAlign: 'right' },
   foot: { flexDirection: 'row', alignItems: 'center' },
