@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js'
+import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js'
 import { z } from 'zod'
 
 import { problem } from './problems.js'
@@ -30,7 +30,8 @@ const emailField = storableString
     problem('email', 'Enter a mail address such as name@example.com.')
   )
 
-export const isRegion = code => isSupportedCountry(code)
+export const REGIONS = getCountries()
+export const isRegion = code => REGIONS.includes(code)
 
 // `region` says how to read a number that has no country code. Gives { number, country }.
 export function parsePhone({ phone, region }) {

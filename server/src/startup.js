@@ -33,13 +33,19 @@ export async function checkDatabase({ databaseUrl, databaseTimeoutMs }) {
   }
 }
 
+export function explainListenError(error) {
+  if (error.syscall !== 'listen') throw error
+  throw new SetupError(
+    error.code === 'EADDRINUSE'
+      ? `Port ${error.port} is taken. Stop what uses it, or set PORT to another.`
+      : `Check HOST and PORT: ${error.message}`
+  )
+}
+
 // Listens and runs jobs. On SIGTERM or SIGINT, finishes what has begun and exits.
 export async function serve(app, { host, port }) {
   // After a restart a whole room reconnects at once, which overflows the default backlog of 511.
-  const address = await app.listen({ host, port, backlog: 8192 }).catch(error => {
-    if (error.code !== 'EADDRINUSE') throw error
-    throw new SetupError(`Port ${port} is taken. Stop what uses it, or set PORT to another.`)
-  })
+  const address = await app.listen({ host, port, backlog: 8192 }).catch(explainListenError)
   await app.jobs.start()
   closeWithGrace({ delay: DRAIN_MS, logger: app.log }, async ({ err }) => {
     if (err) app.log.error({ err }, 'Stopping after an unexpected error')
