@@ -2,13 +2,12 @@
 import { isEqual, keyBy, pick } from 'es-toolkit'
 
 import { findSession, isOnboarded, sessionExpired } from '../accounts/sessions.js'
-import { readDelivery } from '../notifications/read.js'
 import { every, paced } from './paced.js'
 
 const RECHECK_MS = 50
 const EXPIRY_CHECK_MS = 1000
 
-const roomOf = userId => `user:${userId}`
+export const roomOf = userId => `user:${userId}`
 const standingOf = user => pick(user, ['status', 'role', 'view', 'suspensionReason'])
 const refusal = code => Object.assign(new Error(code), { data: { code } })
 
@@ -36,7 +35,7 @@ async function admit({ db, log }, socket) {
 }
 
 export function watchAccounts(hub) {
-  const { io, db, log } = hub
+  const { io, db } = hub
   const { sockets, adapter } = io.of('/')
   const unchecked = new Set()
 
@@ -82,22 +81,12 @@ export function watchAccounts(hub) {
   const checkExpiry = paced(
     hub,
     () => 0,
-    async () => (await db.rows(EXPIRED)).forEach(({ userId }) => recheckUser(userId))
+    async () => {
+      if (sockets.size === 0) return
+      for (const { userId } of await db.rows(EXPIRED)) recheckUser(userId)
+    }
   )
   every(hub, EXPIRY_CHECK_MS, checkExpiry)
 
-  // One that is missed here is still in the listener's list.
-  async function deliver(deliveryId) {
-    if (sockets.size === 0) return
-    try {
-      const due = await readDelivery(db, deliveryId, userId => adapter.rooms.has(roomOf(userId)))
-      for (const { userId, notification } of due) {
-        io.to(roomOf(userId)).emit('notification:new', notification)
-      }
-    } catch (error) {
-      log.warn(`Notifications were not sent live: ${error.message}`)
-    }
-  }
-
-  return { recheckUser, recheckAll: () => recheck(sockets.keys()), deliver }
+  return { recheckUser, recheckAll: () => recheck(sockets.keys()) }
 }

@@ -3,6 +3,7 @@ import { Server } from 'socket.io'
 
 import { watchAccounts } from './accounts.js'
 import { CONNECTION_OPTIONS, watchConnections } from './connections.js'
+import { deliver } from './deliveries.js'
 import { listenForWakeUps } from './listen.js'
 import { openRooms } from './rooms.js'
 import { CHANNELS } from './wake.js'
@@ -24,7 +25,7 @@ export default fastifyPlugin(async function realtime(app) {
   const handlers = {
     [CHANNELS.episode]: rooms.wake,
     [CHANNELS.account]: accounts.recheckUser,
-    [CHANNELS.delivery]: accounts.deliver
+    [CHANNELS.delivery]: deliveryId => deliver(hub, deliveryId)
   }
   function catchUp() {
     accounts.recheckAll()

@@ -123,7 +123,7 @@ it('commits 1,000 reactions or votes in a handful of statements', async () => {
     await Promise.all(crowd.map(({ id }) => write(id)))
     assert.ok(statements <= 10, `${statements} statements`)
   }
-  const [{ reactionCounts, poll }] = (await show.read(ann)).items
+  const [{ reactionCounts, poll }] = (await show.read(crowd[0])).items
   assert.deepEqual([reactionCounts.wow, poll.counts], [1000, [0, 1000, 0]])
 })
 
