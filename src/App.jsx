@@ -13,6 +13,7 @@ import { CrashScreen } from './screens/CrashScreen/CrashScreen.jsx'
 import { ServicesContext, useServices } from './services/ServicesContext.js'
 import { shareLanguage } from './store/account/index.js'
 import { api } from './store/api/index.js'
+import { cacheDropped } from './store/cache/index.js'
 import { selectOnline, selectStarted } from './store/runtime/index.js'
 import { selectUserId } from './store/session/index.js'
 import { selectSettings } from './store/settings/index.js'
@@ -62,6 +63,7 @@ function Screens() {
 
   // Drafts live in the store, which a restart leaves alone. What was fetched may be the cause.
   const restart = () => {
+    dispatch(cacheDropped())
     dispatch(api.util.resetApiState())
     setRestarted(true)
   }

@@ -62,10 +62,6 @@ body,
   visibility: hidden;
 }
 
-:lang(ja) :is(h1, h2) {
-  word-break: auto-phrase;
-}
-
 /* Two tones, so that one of them stands out on any ground. */
 :focus-visible {
   outline: 3px solid #c96a00;

@@ -11,7 +11,7 @@ import { useSelector } from 'react-redux'
 import { NotificationBridge } from '../screens/NotificationsScreen/components/NotificationBridge.jsx'
 import { useServices } from '../services/ServicesContext.js'
 import { selectLiveCode } from '../store/account/index.js'
-import { selectUser } from '../store/session/index.js'
+import { selectUser, selectUserId } from '../store/session/index.js'
 import { useTheme } from '../styles/index.js'
 import { createLinking, TABS } from './linking.js'
 import { RootStack } from './RootStack.jsx'
@@ -39,13 +39,14 @@ const navigationTheme = ({ dark, colors }) => ({
   }
 })
 
-// Each stage of an account gets a new container, so nothing of the last one can be gone back to.
+// Each account, at each stage, gets a new container, so nothing of the last one can be gone back to.
 export function Navigation({ restarted }) {
   const { t } = useTranslation()
   const { api } = useServices()
   const appTheme = useTheme()
   const container = useNavigationContainerRef()
   const stage = useSelector(state => stageOf(selectUser(state)))
+  const visit = `${stage}/${useSelector(selectUserId)}`
   const role = useSelector(state => selectUser(state)?.role)
   const code = useSelector(selectLiveCode)
   const waitingLink = useWaitingLink()
@@ -54,13 +55,13 @@ export function Navigation({ restarted }) {
   const linking = useMemo(() => createLinking(routes, api.baseUrl), [routes, api.baseUrl])
   const theme = useMemo(() => navigationTheme(appTheme), [appTheme])
 
-  // The address that the app was opened at counts only for the stage that it was opened in.
-  const [launchStage, setLaunchStage] = useState(restarted ? null : stage)
-  if (launchStage && launchStage !== stage) setLaunchStage(null)
+  // The address that the app was opened at counts only until someone signs in or out.
+  const [firstVisit, setFirstVisit] = useState(restarted ? null : visit)
+  if (firstVisit && firstVisit !== visit) setFirstVisit(null)
 
   function openingState() {
     if (code) return atCodeStep(code)
-    if (stage === launchStage) return undefined
+    if (visit === firstVisit) return undefined
     return linking.getStateFromPath((stage === 'member' && waitingLink) || '')
   }
 
@@ -75,7 +76,7 @@ export function Navigation({ restarted }) {
 
   return (
     <NavigationContainer
-      key={stage}
+      key={visit}
       ref={container}
       theme={theme}
       linking={linking}

@@ -1,30 +1,27 @@
-import { View } from 'react-native'
+import { Badge } from 'react-native-paper'
 
-import { useStyles } from '../styles/index.js'
-import { Text } from './Text.jsx'
+import { useStyles, useTheme } from '../styles/index.js'
 
 const MOST_SHOWN = 99
 
 export function CountBadge({ count, style }) {
+  const { fonts } = useTheme()
   const styles = useStyles(makeStyles)
   if (!count) return null
   return (
-    <View style={[styles.badge, style]}>
-      <Text variant="labelSmall" maxFontSizeMultiplier={1.2} style={styles.label}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
-      </Text>
-    </View>
+    <Badge size={fonts.labelSmall.lineHeight + 2} style={[styles.badge, style]}>
+      {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+    </Badge>
   )
 }
 
-const makeStyles = ({ colors, fonts, radius }) => ({
+const makeStyles = ({ colors, faces, fonts }) => ({
   badge: {
-    minWidth: fonts.labelSmall.lineHeight + 2,
-    alignItems: 'center',
+    ...faces.medium,
+    alignSelf: 'auto',
     paddingHorizontal: 5,
-    paddingVertical: 1,
-    borderRadius: radius.full,
+    fontSize: fonts.labelSmall.fontSize,
+    color: colors.onOnAir,
     backgroundColor: colors.onAir
-  },
-  label: { color: colors.onOnAir }
+  }
 })

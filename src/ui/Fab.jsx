@@ -1,25 +1,23 @@
-import { useStyles } from '../styles/index.js'
-import { Button } from './Button.jsx'
+import { FAB } from 'react-native-paper'
+
+import { useStyles, useTheme } from '../styles/index.js'
 
 // What a list leaves free at its end, so that its last row can scroll clear of the button.
 export const FAB_CLEARANCE = 96
 
-export function Fab({ icon, label, onPress }) {
+export function Fab(props) {
+  const { colors } = useTheme()
   const styles = useStyles(makeStyles)
   return (
-    <Button large icon={icon} onPress={onPress} style={styles.fab}>
-      {label}
-    </Button>
+    <FAB color={colors.onPrimary} labelMaxFontSizeMultiplier={1.3} style={styles.fab} {...props} />
   )
 }
 
-const makeStyles = ({ radius, space }) => ({
+const makeStyles = ({ colors, space }) => ({
   fab: {
     position: 'absolute',
     right: space * 2,
     bottom: space * 2,
-    minHeight: space * 7,
-    borderRadius: radius.large,
-    boxShadow: '0 3px 8px rgba(0, 0, 0, 0.28)'
+    backgroundColor: colors.primary
   }
 })

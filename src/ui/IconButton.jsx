@@ -2,6 +2,7 @@ import { TOUCH_TARGET, useStyles, useTheme } from '../styles/index.js'
 import { Icon } from './Icon.jsx'
 import { Touchable } from './Touchable.jsx'
 
+// Every post has one, so it does without the animated surface of Paper's.
 export function IconButton({
   icon,
   label,

@@ -14,8 +14,6 @@ import { SignOutRow } from './components/SignOutRow.jsx'
 export function MyPageScreen({ navigation }) {
   const { t } = useTranslation()
   const user = useSelector(selectUser)
-  if (!user) return null
-
   const leadsTo = screen => ({ chevron: true, onPress: () => navigation.navigate(screen) })
 
   return (
@@ -50,7 +48,11 @@ export function MyPageScreen({ navigation }) {
           title={t('myPage.meetups')}
           {...leadsTo('MyMeetups')}
         />
-        <ListRow icon="playlist-plus" title={t('myPage.requests')} {...leadsTo('MyRequests')} />
+        <ListRow
+          icon="hand-back-right-outline"
+          title={t('myPage.requests')}
+          {...leadsTo('MyRequests')}
+        />
       </Group>
 
       <Group title={t('myPage.settings')}>

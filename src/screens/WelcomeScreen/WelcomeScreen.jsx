@@ -10,6 +10,8 @@ import { GuidelinesSummary } from '../GuidelinesScreen/components/GuidelinesSumm
 import { Channels } from './components/Channels.jsx'
 import { Glow } from './components/Glow.jsx'
 
+const WIDTH = 440
+
 export const WelcomeScreen = props => (
   <AtNight>
     <Welcome {...props} />
@@ -23,8 +25,8 @@ function Welcome({ navigation }) {
   const expired = useSelector(selectSessionExpired)
 
   return (
-    <View role="main" style={styles.screen}>
-      <ScrollView contentContainerStyle={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+    <View role="main" style={[styles.screen, { paddingBottom: bottom }]}>
+      <ScrollView contentContainerStyle={[styles.page, { paddingTop: top }]}>
         <View style={styles.column}>
           <View style={styles.brand}>
             <View>
@@ -49,13 +51,13 @@ function Welcome({ navigation }) {
               {t('guidelines.readInFull')}
             </Button>
           </View>
-
-          <View style={styles.channels}>
-            {expired && <Notice icon="logout" message={t('welcome.expired')} />}
-            <Channels />
-          </View>
         </View>
       </ScrollView>
+
+      <View style={styles.channels}>
+        {expired && <Notice icon="logout" message={t('welcome.expired')} />}
+        <Channels />
+      </View>
     </View>
   )
 }
@@ -63,17 +65,25 @@ function Welcome({ navigation }) {
 const makeStyles = ({ colors, column, space }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   page: { flexGrow: 1, overflow: 'hidden' },
-  column: { ...column, maxWidth: 440, flexGrow: 1, gap: space * 2, padding: space * 3 },
+  column: { ...column, maxWidth: WIDTH, flexGrow: 1, padding: space * 3, paddingBottom: 0 },
   brand: {
     flexGrow: 4,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space / 2,
-    paddingBottom: space * 3
+    paddingBottom: space * 4
   },
   tagline: { textAlign: 'center' },
   guidelines: { flexGrow: 5, gap: space },
   // Its label lines up with the summary's words.
   readOn: { alignSelf: 'flex-start', marginLeft: 28 + space / 2 },
-  channels: { minHeight: space * 14, justifyContent: 'flex-end', gap: space * 1.5 }
+  channels: {
+    ...column,
+    maxWidth: WIDTH,
+    minHeight: space * 18.5,
+    justifyContent: 'flex-end',
+    gap: space * 1.5,
+    padding: space * 3,
+    paddingTop: space * 1.5
+  }
 })

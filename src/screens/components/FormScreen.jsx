@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles, useTheme } from '../../styles/index.js'
-import { Button, FormError, SubmitContext } from '../../ui/index.js'
+import { Button, FormError, SubmitContext, Text } from '../../ui/index.js'
 import { ActionBar } from './ActionBar.jsx'
 import { Screen } from './Screen.jsx'
 import { useLeaveGuard } from './useLeaveGuard.js'
@@ -27,7 +27,10 @@ export function FormScreen({
   const styles = useStyles(makeStyles)
   const insets = useSafeAreaInsets()
   const [barHeight, setBarHeight] = useState(0)
-  const { isDirty, isSubmitting } = useFormState({ control: form.control })
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control })
+  // The field at fault may be out of sight, and then the button would seem to do nothing.
+  const { root, body, ...fieldErrors } = errors
+  const pointsUp = !quick && Object.keys(fieldErrors).length > 0
   const submit = form.submit(onSubmit)
 
   useLeaveGuard(!quick && isDirty && !isSubmitting)
@@ -46,6 +49,11 @@ export function FormScreen({
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ActionBar onLayout={event => setBarHeight(event.nativeEvent.layout.height)}>
           <FormError form={form} />
+          {pointsUp && (
+            <Text variant="bodyMedium" style={styles.pointer}>
+              {t('frame.seeAbove')}
+            </Text>
+          )}
           <Button
             large
             destructive={destructive}
@@ -61,6 +69,7 @@ export function FormScreen({
   )
 }
 
-const makeStyles = ({ space }) => ({
+const makeStyles = ({ colors, space }) => ({
+  pointer: { textAlign: 'center', color: colors.error },
   fields: { gap: space * 2.5, paddingHorizontal: space * 2, paddingVertical: space * 2.5 }
 })

@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
@@ -19,9 +21,13 @@ export function PagedList({ query, header, empty, skeleton, missing, ...list }) 
   const refreshControl = usePullToRefresh(() => query.isUninitialized || query.refetch())
   const { error, hasNextPage, isFetching, fetchNextPage } = query
   const items = error?.status === 404 ? [] : itemsOf(error ? query.currentData : query.data)
+  const scroller = useRef(null)
+
+  useScrollToTop(scroller)
 
   return (
     <FlashList
+      ref={scroller}
       data={items}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useNavigation, useScrollToTop } from '@react-navigation/native'
+import { useEffect, useRef } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -25,7 +25,9 @@ export function Screen({
   const { left, right, bottom } = useSafeAreaInsets()
   const navigation = useNavigation()
   const refreshControl = usePullToRefresh(onRefresh)
+  const scroller = useRef(null)
 
+  useScrollToTop(scroller)
   useEffect(() => navigation.setOptions({ title: bar.title }), [navigation, bar.title])
 
   return (
@@ -42,6 +44,7 @@ export function Screen({
           <View style={[styles.fill, padded && !scroll && styles.padded]}>
             {scroll ? (
               <ScrollView
+                ref={scroller}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 refreshControl={refreshControl}
@@ -68,7 +71,12 @@ export function Screen({
 const makeStyles = ({ colors, column, space }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  column: { ...column, flex: 1 },
+  // The lines stand outside the column, so only a wide window shows them.
+  column: {
+    ...column,
+    flex: 1,
+    boxShadow: `-1px 0 0 ${colors.outlineVariant}, 1px 0 0 ${colors.outlineVariant}`
+  },
   scrolled: { flexGrow: 1, paddingBottom: space * 3 },
   padded: { gap: space * 2, padding: space * 2 },
   aboveFab: { paddingBottom: FAB_CLEARANCE }

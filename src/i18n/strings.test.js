@@ -1,0 +1,63 @@
+import { readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json'
+import { difference, flattenObject, uniq } from 'es-toolkit'
+
+import { en } from './resources/en/index.js'
+import { ja } from './resources/ja/index.js'
+
+const entriesOf = files => files.flatMap(file => Object.entries(flattenObject(file)))
+const withoutPlural = key => key.replace(/_(zero|one|other)$/, '')
+const keysOf = files => uniq(entriesOf(files).map(([key]) => withoutPlural(key))).sort()
+
+const sourceOf = (...folders) =>
+  folders
+    .flatMap(folder => readdirSync(folder, { recursive: true }).map(file => join(folder, file)))
+    .filter(file => /(?<!\.test)\.jsx?$/.test(file))
+    .map(file => readFileSync(file, 'utf8'))
+    .join('\n')
+
+const captures = (text, pattern) => uniq([...text.matchAll(pattern)].map(match => match[1]))
+
+const keys = keysOf(en)
+const app = sourceOf('src', 'platform')
+
+test('everything that is said in English is said in Japanese', () => {
+  expect(keysOf(ja)).toEqual(keys)
+})
+
+test('no two files word the same key', () => {
+  const all = entriesOf(en).map(([key]) => key)
+  expect(all.filter((key, index) => all.indexOf(key) !== index)).toEqual([])
+})
+
+test('no screen can show a key in place of its words', () => {
+  const sections = uniq(keys.map(key => key.split('.')[0])).join('|')
+  const named = [
+    ...captures(app, /\bt\(\s*'([^']+)'/g),
+    ...captures(app, new RegExp(`(?:[?:[] ?)'((?:${sections})\\.[\\w.]+)'`, 'g')),
+    ...captures(app, /\bt\(\s*`([^`]+)`/g)
+  ]
+  const isWorded = name => {
+    const pattern = new RegExp(`^${name.replace(/\${[^}]*}/g, '.+')}(\\.|$)`)
+    return keys.some(key => pattern.test(key))
+  }
+  expect(named.length).toBeGreaterThan(100)
+  expect(named.filter(name => !isWorded(name))).toEqual([])
+})
+
+test('every rule that a form can break has words of its own', () => {
+  const rules = captures(app + sourceOf('rules/src'), /\bproblem\(\s*'(\w+)'/g)
+  expect(
+    difference(
+      rules.map(rule => `problems.${rule}`),
+      keys
+    )
+  ).toEqual([])
+})
+
+test('every icon that a screen names is in the icon font', () => {
+  const icons = captures(app, /(?:\b(?:icon|activeIcon): '|\bicon="|<Icon\s+name=")([\w-]+)/g)
+  expect(icons.filter(icon => !(icon in glyphs))).toEqual([])
+})
