@@ -55,8 +55,10 @@ test('a listener finds a program, adds a late-night episode, and gives it a week
   openApp
 }) => {
   const program = await addProgram(server, { name: '夜更かし喫茶室', timeZone: 'Asia/Tokyo' })
-  const page = await openApp(program.creator, 'search')
-  await page.getByRole('searchbox').fill('茶')
+  const page = await openApp(program.creator)
+  await button(page, 'Search programs').click()
+  await expect(page.getByRole('searchbox')).toBeFocused()
+  await page.keyboard.insertText('茶')
   await expect(button(page, '夜更かし喫茶室')).toBeVisible()
   await expectAccessible(page)
   await button(page, '夜更かし喫茶室').click()
@@ -65,7 +67,7 @@ test('a listener finds a program, adds a late-night episode, and gives it a week
   await page.getByLabel('Air date').fill('2026-01-10')
   await page.getByLabel('Start time').fill('01:00')
   await expect(page.getByRole('radio', { checked: true })).toContainText(
-    /Sat 10 Jan.*25:00.*Sun 11 Jan.* 1:00/
+    /Saturday night, 25:00.*Sunday 11 January.* at 1:00/
   )
   await expectAccessible(page)
   await button(page, 'Add episode').click()

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { QueryView } from './QueryView.jsx'
 import { Screen } from './Screen.jsx'
 
-// Holds a form back until the server has answered, so that it doesn't start from an old copy.
+// Holds a form back while its record is being read, then keeps it whatever the query does next.
 export function WhenLoaded({ title, query, children }) {
   const [record, setRecord] = useState()
   const answer = query.isFetching || query.error?.status === 404 ? undefined : query.data

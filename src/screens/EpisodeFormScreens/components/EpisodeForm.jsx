@@ -1,4 +1,4 @@
-import { addDays, dateField } from '@dialglow/rules/clock'
+import { addDays, dateField, weekdayOf } from '@dialglow/rules/clock'
 import { EPISODE_TITLE_MAX, episodeInput, latestAirDate } from '@dialglow/rules/episodes'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -36,6 +36,11 @@ export function EpisodeForm({ episode, onSave, ...screen }) {
   const { clash, catchClash, dismiss, leaveFor } = useClash(form)
   const airDate = dateField.safeParse(useWatch({ control: form.control, name: 'airDate' })).data
 
+  function nameDay(offset) {
+    const date = addDays(airDate, offset)
+    return offset > 0 ? format.longDay(date) : format.weekdayName(weekdayOf(date), 'long')
+  }
+
   return (
     <FormScreen
       form={form}
@@ -61,7 +66,7 @@ export function EpisodeForm({ episode, onSave, ...screen }) {
         form={form}
         clearable
         hint={t('episodeForm.startTimeHint', { zone: zoneName(episode.timeZone) })}
-        nameDay={airDate && (offset => format.day(addDays(airDate, offset)))}
+        nameDay={airDate && nameDay}
       />
       {clash && (
         <ClashSheet

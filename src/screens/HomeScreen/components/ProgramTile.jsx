@@ -8,7 +8,7 @@ import { ProgramCover } from '../../components/ProgramCover.jsx'
 import { genreAndDay } from '../../components/ProgramRow.jsx'
 import { useOpenProgram } from '../../components/useOpenProgram.js'
 
-export const useTileSize = () => Math.round(108 * Math.max(1, useTheme().textScale))
+export const useTileSize = () => (useTheme().textScale > 1 ? 124 : 108)
 
 const LastPost = ({ at }) => useFormat().relative(at, useServerNow(60_000))
 

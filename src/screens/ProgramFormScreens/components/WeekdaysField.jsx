@@ -2,27 +2,41 @@ import { WEEKDAYS } from '@dialglow/rules/slots'
 import { xor } from 'es-toolkit'
 import { View } from 'react-native'
 
-import { useStyles } from '../../../styles/index.js'
+import { TOUCH_TARGET, useStyles } from '../../../styles/index.js'
 import { asField } from '../../../ui/forms/asField.jsx'
-import { Chip, FieldFrame, useFormat } from '../../../ui/index.js'
+import { FieldFrame, Text, Touchable, useFormat } from '../../../ui/index.js'
+
+// Round, unlike chips, so that a week fits on one line.
+function Weekday({ weekday, chosen, onPress }) {
+  const styles = useStyles(makeStyles)
+  const format = useFormat()
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={format.weekdayName(weekday, 'long')}
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.day, chosen && styles.chosen]}
+    >
+      <Text variant="labelLarge" style={chosen && styles.chosenName}>
+        {format.weekdayName(weekday, 'short')}
+      </Text>
+    </Touchable>
+  )
+}
 
 function WeekdaysControl({ label, error, value, onChange }) {
   const styles = useStyles(makeStyles)
-  const format = useFormat()
-
   return (
     <FieldFrame label={label} error={error}>
-      <View role="group" aria-label={label} style={styles.days}>
+      <View role="group" aria-label={label} style={styles.week}>
         {WEEKDAYS.map(weekday => (
-          <Chip
+          <Weekday
             key={weekday}
-            role="checkbox"
-            aria-label={format.weekdayName(weekday, 'long')}
-            selected={value.includes(weekday)}
+            weekday={weekday}
+            chosen={value.includes(weekday)}
             onPress={() => onChange(xor(value, [weekday]).sort())}
-          >
-            {format.weekdayName(weekday, 'short')}
-          </Chip>
+          />
         ))}
       </View>
     </FieldFrame>
@@ -31,6 +45,17 @@ function WeekdaysControl({ label, error, value, onChange }) {
 
 export const WeekdaysField = asField(WeekdaysControl)
 
-const makeStyles = ({ space }) => ({
-  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space * 0.75 }
+const makeStyles = ({ colors, radius, space, textScale }) => ({
+  week: { flexDirection: 'row', flexWrap: 'wrap', gap: space * 0.4 },
+  day: {
+    minWidth: TOUCH_TARGET * Math.max(1, textScale),
+    minHeight: TOUCH_TARGET * Math.max(1, textScale),
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space / 2,
+    borderRadius: radius.full,
+    backgroundColor: colors.surfaceVariant
+  },
+  chosen: { backgroundColor: colors.primary },
+  chosenName: { color: colors.onPrimary }
 })

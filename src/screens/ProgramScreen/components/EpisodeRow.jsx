@@ -12,7 +12,7 @@ import { useEpisodeWording } from '../../components/useEpisodeWording.js'
 
 export function EpisodeRow({ episode, now }) {
   const { t } = useTranslation()
-  const { colors } = useTheme()
+  const { colors, textScale } = useTheme()
   const styles = useStyles(makeStyles)
   const wording = useEpisodeWording()
   const dispatch = useDispatch()
@@ -36,7 +36,7 @@ export function EpisodeRow({ episode, now }) {
       <ListRow
         title={title}
         titleLines={2}
-        description={`${wording.airing(episode)} · ${activity}`}
+        description={[wording.airing(episode), activity].join(textScale > 1 ? '\n' : ' · ')}
         left={<DateTile date={episode.airDate} />}
         right={onAir && <OnAirBadge style={styles.badge} />}
         onPress={() => open()}

@@ -13,7 +13,11 @@ import { useZoneName } from '../../components/useZoneName.js'
 import { MeetupsCard } from '../../MeetupScreens/components/MeetupsCard.jsx'
 import { Following } from './Following.jsx'
 
-const LONG_NAME = 24
+// A sponsor, two hosts and a subtitle must still leave room for the episodes.
+function nameVariant({ length }) {
+  if (length > 36) return 'titleMedium'
+  return length > 20 ? 'titleLarge' : 'headlineSmall'
+}
 
 const useCoverSize = () => (useWindowDimensions().width < 360 ? 80 : 104)
 
@@ -33,7 +37,7 @@ export function ProgramHeader({ program }) {
       <View style={styles.header}>
         <ProgramCover program={program} size={useCoverSize()} />
         <View style={styles.words}>
-          <Text variant={name.length > LONG_NAME ? 'titleLarge' : 'headlineSmall'}>{name}</Text>
+          <Text variant={nameVariant(name)}>{name}</Text>
           <Text variant="bodyMedium" quiet>
             {genreAndDay(t, { genre, dayNote })}
           </Text>

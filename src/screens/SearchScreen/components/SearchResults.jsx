@@ -1,7 +1,7 @@
 import { nameKey } from '@dialglow/rules/names'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 
 import { itemsOf } from '../../../store/api/index.js'
 import { useSearchProgramsInfiniteQuery } from '../../../store/programs/index.js'
@@ -41,7 +41,7 @@ export function SearchResults({ text }) {
     <PagedList
       query={query}
       renderItem={renderRow}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       header={<View style={styles.gap} />}
       empty={
         <EmptyState
