@@ -55,7 +55,7 @@ export function HomeScreen({ navigation }) {
       <OnAirNow />
       <ContinueListening />
       <QueryView
-        query={shelves.new}
+        query={{ ...shelves.new, refetch: refresh }}
         skeleton={SHELVES.map(list => (
           <ShelfSkeleton key={list} titled />
         ))}

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit'
 
 import { api, pagedList } from '../api/index.js'
 
-const SHELF_LENGTH = 12
+const SHELF_LENGTH = 10
 const SEARCH_PAGE = 30
 const tag = id => ({ type: 'Program', id })
 const LISTS = tag('lists')

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { range } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
-import { FlatList, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useStyles } from '../../../styles/index.js'
 import { Notice, SectionTitle, Skeleton, Text, useErrorMessage } from '../../../ui/index.js'
@@ -45,15 +45,16 @@ function Tiles({ list, query: { data, error, refetch } }) {
     )
   }
   return (
-    <FlatList
+    <ScrollView
       horizontal
-      data={data.items}
-      renderItem={({ item }) => <ProgramTile program={item} showActivity={list === 'recent'} />}
-      initialNumToRender={IN_VIEW + 1}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.tiles}
-    />
+    >
+      {data.items.map(program => (
+        <ProgramTile key={program.id} program={program} showActivity={list === 'recent'} />
+      ))}
+    </ScrollView>
   )
 }
 
