@@ -8,11 +8,11 @@ import { seekTo } from '../../../store/listening/index.js'
 import {
   closePoll,
   jumpTo,
+  postTargeted,
   selectPostIds,
   toggleReaction,
   vote
 } from '../../../store/timeline/index.js'
-import { postTargeted } from '../../../store/timeline/actions.js'
 import { useConfirm, useFormat, useToast } from '../../../ui/index.js'
 import { useTry } from '../../components/useTry.js'
 import { usePostMenu } from './post/usePostMenu.js'
@@ -73,7 +73,7 @@ export function useRoomActions({ episode, along, list, composer }) {
         const question = {
           title: t('poll.closeTitle'),
           message: t('poll.closeMessage'),
-          confirmLabel: t('poll.close')
+          confirmLabel: t('poll.closeConfirm')
         }
         if (await confirm(question)) tryTo(closePoll({ episodeId, postId: post.id }))
       }
