@@ -2,18 +2,20 @@
 
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { escape, identity } from 'es-toolkit'
+import { escape } from 'es-toolkit'
 import { Linking, Platform } from 'react-native'
 
 import { createPushService } from '../../src/services/pushService.js'
 
-// Android reports "denied" before it has ever asked, so the asking is noted here.
+// Android 13 and later report "denied" before they have ever asked, so the asking is noted here.
 const ASKED_KEY = 'dialglow:notifications-asked'
 
 async function getPermission() {
   const { authorizationStatus } = await notifee.getNotificationSettings()
   if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) return 'granted'
-  return (await AsyncStorage.getItem(ASKED_KEY)) ? 'denied' : 'undecided'
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undecided'
+  const mustAsk = Platform.OS === 'android' && Platform.Version >= 33
+  return mustAsk && !(await AsyncStorage.getItem(ASKED_KEY)) ? 'undecided' : 'denied'
 }
 
 export const push = createPushService({
@@ -39,7 +41,7 @@ notifee.onForegroundEvent(onEvent)
 notifee.onBackgroundEvent(onEvent)
 
 // Android reads a notification's words as HTML.
-const asText = Platform.OS === 'android' ? escape : identity
+const asText = words => (Platform.OS === 'android' ? escape(words) : words)
 
 export const localNotifications = {
   async show({ id, title, body, channelName, data }) {

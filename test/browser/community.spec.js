@@ -13,7 +13,10 @@ async function choose(page, menu, action) {
   await button(page.getByRole('dialog'), action).click()
 }
 
-test('a meetup for two takes one guest, who sees the venue, and the next sees Full', async ({ server, openApp }) => {
+test('a meetup for two takes one guest, who sees the venue, and the next sees Full', async ({
+  server,
+  openApp
+}) => {
   const [host, second, third] = await server.listeners(3)
   const { programId } = await addEpisode(server.db)
   const listPath = `programs/${programId}/meetups`
@@ -48,7 +51,10 @@ test('a meetup for two takes one guest, who sees the venue, and the next sees Fu
   await expectAccessible(late)
 })
 
-test('a host moves a meetup, removes someone and cancels, and a guest sees it live', async ({ server, openApp }) => {
+test('a host moves a meetup, removes someone and cancels, and a guest sees it live', async ({
+  server,
+  openApp
+}) => {
   const [host, ann, pest] = await server.listeners(['host_kim', 'ann', 'pest'])
   const { programId } = await addEpisode(server.db)
   const meetup = await hostMeetup(host, programId, { guests: [ann, pest] })
@@ -76,7 +82,10 @@ test('a host moves a meetup, removes someone and cancels, and a guest sees it li
   await expect(main(guest)).toContainText('This meetup won’t take place')
 })
 
-test('notifications arrive live, are grouped, open their post and can be switched off', async ({ server, openApp }) => {
+test('notifications arrive live, are grouped, open their post and can be switched off', async ({
+  server,
+  openApp
+}) => {
   const [ann, ...fans] = await server.listeners(['ann', 'ben', 'cal', 'dee'])
   const episode = await addEpisode(server.db)
   const post = await episode.post(ann, 'He kept the goat')
@@ -98,6 +107,8 @@ test('notifications arrive live, are grouped, open their post and can be switche
 
   await button(page, 'Notification settings').click()
   await page.getByRole('switch', { name: 'Reactions' }).press('Space')
-  await expect.poll(async () => (await ann.get('/me/notification-settings')).body.reactions).toBe(false)
+  await expect
+    .poll(async () => (await ann.get('/me/notification-settings')).body.reactions)
+    .toBe(false)
   await expectAccessible(page)
 })

@@ -25,7 +25,9 @@ const skeleton = (
 )
 
 // A notification can swap the meetup under an open screen.
-export const MeetupScreen = ({ route: { params } }) => <Meetup key={params.meetupId} id={params.meetupId} />
+export const MeetupScreen = ({ route: { params } }) => (
+  <Meetup key={params.meetupId} id={params.meetupId} />
+)
 
 function Meetup({ id }) {
   const { t } = useTranslation()

@@ -15,7 +15,7 @@ export function HiddenSeat({ seat }) {
     <Notice
       icon="eye-off-outline"
       message={t('meetups.mine.hiddenSeat', { when })}
-      actions={[{ label: t('meetups.leave.action'), loading: busy, onPress: leave }]}
+      actions={[{ label: t('meetups.leave.button'), loading: busy, onPress: leave }]}
       style={styles.notice}
     />
   )

@@ -19,7 +19,7 @@ export function SeatButton({ meetup, hosting }) {
 
   if (hosting)
     return button('meetups.edit.title', { mode: 'tonal', icon: 'pencil-outline', onPress: edit })
-  if (meetup.attending) return button('meetups.leave.action', { mode: 'outlined', onPress: leave })
+  if (meetup.attending) return button('meetups.leave.button', { mode: 'outlined', onPress: leave })
   if (seatsLeft(meetup) === 0) return button('meetups.full', { disabled: true })
   return button('meetups.join.action', { onPress: join })
 }
