@@ -45,7 +45,7 @@ const VISIBLE_MEETUPS = `
   JOIN programs program ON program.id = program_id
   JOIN users host ON host.id = host_id
   LEFT JOIN attendances seat ON seat.meetup_id = meetup.id AND seat.user_id = $1
-  WHERE ${meetupVisible('$1', 'meetup')}`
+  WHERE ${meetupVisible('$1', 'meetup')} IS TRUE`
 
 export const findMeetup = (db, viewerId, id) =>
   db.row({ name: 'find-meetup', text: `${VISIBLE_MEETUPS} AND meetup.id = $2` }, [viewerId, id])

@@ -72,12 +72,14 @@ describe('grouping', () => {
     assert.equal(await rowVersionOf(told), written)
   })
 
-  it('tells every one of more than 500 followers once that a show is on air', async () => {
-    const { fan, episode } = await room()
+  it('tells 501 followers once of a show on air, but for who just added it', async () => {
+    const { ann, fan, episode } = await room()
     await server.db.query(
       'INSERT INTO follows (program_id, user_id) SELECT $1, unnest($2::uuid[])',
       [episode.programId, crowd.map(({ id }) => id)]
     )
+    await server.db.query('UPDATE episodes SET created_by = $2 WHERE id = $1', [episode.id, ann.id])
+    await ann.put(`/programs/${episode.programId}/follow`)
     const announce = () => notifyFollowers(server.db, { episodeId: episode.id, type: 'on_air' })
     await announce()
     await assertTold(fan, [{ type: 'on_air', episodeId: episode.id, postId: null }])

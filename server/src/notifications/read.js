@@ -42,7 +42,8 @@ export const notificationSchema = z.object({
 
 const READER = 'told.user_id'
 
-// The posts or reactions that a notification stands for.
+// The posts or reactions that a notification stands for. IS TRUE has the planner look each one up,
+// where a join would compare it with every block that the reader has.
 const GROUP = `
   SELECT post.author_id actor_id, post.created_at, NULL emoji_key, post.id post_id, post.seq
   WHERE told.type = 'reply'
@@ -50,12 +51,12 @@ const GROUP = `
   SELECT reaction.user_id, reaction.created_at, reaction.emoji_key, post.id, post.seq
   FROM reactions reaction
   WHERE told.type = 'reaction' AND reaction.post_id = post.id AND reaction.user_id <> ${READER}
-    AND ${userVisible(READER, 'reaction.user_id')}
+    AND ${userVisible(READER, 'reaction.user_id')} IS TRUE
   UNION ALL (
     SELECT unseen.author_id, unseen.created_at, NULL, unseen.id, unseen.seq FROM posts unseen
     WHERE told.type = 'program_posts' AND unseen.episode_id = told.episode_id
       AND unseen.seq >= told.first_seq AND unseen.author_id <> ${READER}
-      AND ${postVisible(READER, 'unseen')}
+      AND ${postVisible(READER, 'unseen')} IS TRUE
     ORDER BY unseen.seq LIMIT $2::integer)`
 
 // A cancellation is shown even if its meetup is hidden, so that nobody turns up for nothing.
