@@ -38,8 +38,7 @@ const tellOnAir = (db, episodeId) =>
   raiseForFollowers(db, episodeId, {
     type: 'on_air',
     columns: ['program_id', 'episode_id'],
-    select:
-      `
+    select: `
       SELECT follower, program_id, id FROM episodes, unnest($2::uuid[]) follower
       WHERE id = $1 AND (follower = created_by AND created_at >= start_at) IS NOT TRUE`,
     renewIf: 'false'

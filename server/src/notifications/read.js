@@ -42,22 +42,30 @@ export const notificationSchema = z.object({
 
 const READER = 'told.user_id'
 
+// Step by step, so that a limit ends it. Given a range, the planner may read the whole episode.
+const POSTS_FROM_FIRST = `
+  WITH RECURSIVE walk AS (
+    SELECT * FROM posts WHERE episode_id = told.episode_id AND seq = told.first_seq
+    UNION ALL
+    SELECT later.* FROM walk, LATERAL (
+      SELECT * FROM posts WHERE episode_id = walk.episode_id AND seq > walk.seq
+      ORDER BY seq LIMIT 1) later)
+  SELECT * FROM walk`
+
 // The posts or reactions that a notification stands for. IS TRUE has the planner look each one up,
 // where a join would compare it with every block that the reader has.
 const GROUP = `
-  SELECT post.author_id actor_id, post.created_at, NULL emoji_key, post.id post_id, post.seq
+  SELECT post.author_id actor_id, post.created_at, post.seq
   WHERE told.type = 'reply'
   UNION ALL
-  SELECT reaction.user_id, reaction.created_at, reaction.emoji_key, post.id, post.seq
+  SELECT reaction.user_id, reaction.created_at, post.seq
   FROM reactions reaction
   WHERE told.type = 'reaction' AND reaction.post_id = post.id AND reaction.user_id <> ${READER}
     AND ${userVisible(READER, 'reaction.user_id')} IS TRUE
   UNION ALL (
-    SELECT unseen.author_id, unseen.created_at, NULL, unseen.id, unseen.seq FROM posts unseen
-    WHERE told.type = 'program_posts' AND unseen.episode_id = told.episode_id
-      AND unseen.seq >= told.first_seq AND unseen.author_id <> ${READER}
-      AND ${postVisible(READER, 'unseen')} IS TRUE
-    ORDER BY unseen.seq LIMIT $2::integer)`
+    SELECT author_id, created_at, seq FROM (${POSTS_FROM_FIRST}) unseen
+    WHERE author_id <> ${READER} AND ${postVisible(READER, 'unseen')} IS TRUE
+    LIMIT $2::integer)`
 
 // A cancellation is shown even if its meetup is hidden, so that nobody turns up for nothing.
 const SHOWN = `CASE
@@ -71,10 +79,14 @@ const DESCRIBE = {
   name: 'describe-notifications',
   text: `
     SELECT told.id, told.user_id, told.type, told.created_at, told.read_at, told.quiet,
-      told.program_id, told.episode_id, told.meetup_id, told.request_id, grouped.post_id,
+      told.program_id, told.episode_id, told.meetup_id, told.request_id,
+      (SELECT id FROM posts WHERE episode_id = told.episode_id AND seq = grouped.first_seq) post_id,
       program.name program_name, episode.air_date, episode.title episode_title, post.text post_text,
       ARRAY(SELECT (SELECT handle FROM users WHERE id = actor) FROM unnest(latest) actor) handles,
-      grouped.people_count, grouped.count, grouped.emoji_key,
+      grouped.people_count, grouped.count,
+      (SELECT emoji_key FROM reactions
+       WHERE told.type = 'reaction' AND post_id = told.post_id AND user_id = latest[1]
+       ORDER BY created_at DESC LIMIT 1),
       told.type = 'program_posts' AND grouped.count = $2::integer count_capped,
       meetup.title meetup_title, told.meetup_starts_at, told.meetup_time_zone,
       request.name request_name, request.reason request_reason
@@ -86,12 +98,10 @@ const DESCRIBE = {
     LEFT JOIN meetups meetup ON meetup.id = told.meetup_id AND ${meetupVisible(READER, 'meetup')}
     LEFT JOIN program_requests request ON request.id = told.request_id,
     LATERAL (
-      WITH members AS (${GROUP})
-      SELECT count(*), count(DISTINCT actor_id) people_count,
-        (array_agg(post_id ORDER BY seq))[1] post_id,
-        (array_agg(emoji_key ORDER BY created_at DESC))[1] emoji_key,
-        ARRAY(SELECT actor_id FROM members GROUP BY 1 ORDER BY max(created_at) DESC LIMIT 2) latest
-      FROM members) grouped
+      SELECT coalesce(sum(count), 0)::integer count, count(*) people_count, min(seq) first_seq,
+        (array_agg(actor_id ORDER BY acted_at DESC))[1:2] latest
+      FROM (SELECT actor_id, count(*), min(seq) seq, max(created_at) acted_at
+            FROM (${GROUP}) members GROUP BY actor_id) people) grouped
     WHERE ${SHOWN}
     ORDER BY asked.place`
 }

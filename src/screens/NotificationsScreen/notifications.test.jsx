@@ -126,7 +126,7 @@ test.each(['en', 'ja'])('every type of notification is put into words in %s', as
   }
   for (const type of NOTIFICATION_TYPES) {
     const post = ['reply', 'reaction'].includes(type) && REPLY
-await arrive({ ...facts, ...post, ...(type.startsWith('meetup') && meetup), type })
+    await arrive({ ...facts, ...post, ...(type.startsWith('meetup') && meetup), type })
   }
   const words = alerts().map(({ title, body }) => `${title} ${body}`)
   expect(new Set(words).size).toBe(NOTIFICATION_TYPES.length)
