@@ -14,13 +14,12 @@ export function createRealtimeLink({ baseUrl }) {
     reconnectionDelayMax: 15_000
   })
 
-  const ifRefused = handler => () => !socket.active && handler()
   const linkEvents = {
     'link:up': handler => ({ connect: handler }),
     'link:down': handler => ({ disconnect: handler }),
     'link:refused': handler => ({
-      disconnect: ifRefused(handler),
-      connect_error: ifRefused(handler)
+      disconnect: reason => reason === 'io server disconnect' && handler(),
+      connect_error: () => !socket.active && handler()
     })
   }
 

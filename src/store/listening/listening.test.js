@@ -140,7 +140,7 @@ describe('in an episode of 50,000 posts', () => {
     const ann = await listenFrom(0, { api: { request } })
     const expectUpToDate = () => {
       expect(ann.texts().at(-1)).toBe(`${firstAt(ann.inRoom(selectMoment) + 1) - 1}`)
-      expect(Object.keys(ann.inRoom(selectRoom).entries).length).toBeLessThan(1700)
+      expect(ann.inRoom(selectRoom).entries.size).toBeLessThan(1700)
     }
     await ann.press(changeSpeed, 2)
     for (inTunnel of [false, true, false]) {

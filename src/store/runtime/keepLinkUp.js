@@ -2,7 +2,7 @@ import { createAction, isAnyOf } from '@reduxjs/toolkit'
 
 import { backoffMs } from '../../tools/backoff.js'
 import { isPassing } from '../api/request.js'
-import { refreshUser, selectOnboarded, selectToken } from '../session/index.js'
+import { refreshUser, selectOnboarded, selectToken, selectUserId, userUpdated } from '../session/index.js'
 import { changed } from '../workers.js'
 import {
   cameOnline,
@@ -15,7 +15,6 @@ import {
 import { cameToForeground, connectionDoubted, networkLost } from './signals.js'
 
 const linkRefused = createAction('runtime/linkRefused')
-const accountChanged = createAction('runtime/accountChanged')
 
 const selectLinkToken = state =>
   selectStarted(state) && selectOnboarded(state) ? selectToken(state) : null
@@ -55,8 +54,7 @@ export function keepLinkUp({ store: { dispatch, getState }, services: { link }, 
       cameOnline,
       cameToForeground,
       linkOpened,
-      linkRefused,
-      accountChanged
+      linkRefused
     ),
     async effect(action, { cancelActiveListeners, delay }) {
       cancelActiveListeners()
@@ -78,7 +76,9 @@ export function keepLinkUp({ store: { dispatch, getState }, services: { link }, 
       if (selectLinkToken(getState())) dispatch(connectionDoubted())
     },
     'link:refused': () => dispatch(linkRefused()),
-    'account:changed': () => dispatch(accountChanged())
+    'account:changed'(changes) {
+      dispatch(userUpdated({ ...changes, id: selectUserId(getState()) }))
+    }
   }
   Object.entries(handlers).forEach(entry => onStop(link.on(...entry)))
   onStop(() => link.disconnect())

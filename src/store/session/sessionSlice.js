@@ -15,7 +15,7 @@ export const sessionSlice = createSlice({
     },
     signedIn: (state, { payload: { token, user } }) => ({ ...initialState, token, user }),
     userUpdated(state, { payload: user }) {
-      if (state.user?.id === user.id) Object.assign(state.user, user)
+      if (state.user && state.user.id === user.id) Object.assign(state.user, user)
     },
     signedOut: (state, { payload }) => ({ ...initialState, expired: payload?.expired ?? false })
   },

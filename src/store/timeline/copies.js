@@ -29,7 +29,7 @@ export const copyTimeline = episodeId => (dispatch, getState) => {
   if (status === 'gone') return dispatch(keepCopy(keyOf(episodeId), null))
   const isLatest = cursor !== null && !stretch.along && stretch.to === Infinity
   if (!isLatest || view !== selectView(getState())) return
-  const items = list.slice(-POSTS_KEPT).map(({ id }) => postOf(entries[id]))
+  const items = list.slice(-POSTS_KEPT).map(({ id }) => postOf(entries.get(id)))
   const hasOlder = list.length > POSTS_KEPT || stretch.from !== -Infinity
   dispatch(keepCopy(keyOf(episodeId), { items, hasOlder }))
 }

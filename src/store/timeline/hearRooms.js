@@ -14,7 +14,7 @@ export function hearRooms({ store: { dispatch, getState }, services: { link }, o
   on('post:update', ({ episodeId, items }) => {
     const { entries, stretch, cursor } = selectRoom(getState(), episodeId)
     const isRestored = post =>
-      holds(stretch, post) && bodyOf(entries[post.id])?.status !== 'visible'
+      holds(stretch, post) && bodyOf(entries.get(post.id))?.status !== 'visible'
     if (items.some(isRestored)) dispatch(recheckWanted({ episodeId, since: cursor }))
   })
 

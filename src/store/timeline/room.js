@@ -1,5 +1,5 @@
 import { laterCursor } from '@dialglow/rules/posts'
-import { pickBy } from 'es-toolkit'
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy'
 
 import { bodyOf, mergeChange, postChange, versionOf } from './changes.js'
 import { cutAfter, cutBefore, holds, keyOf } from './stretch.js'
@@ -18,7 +18,7 @@ export const newRoom = ({ visit, at }) => ({
   error: null,
 
   // What is known of each post. `list` has the bodies of those in the stretch, in order.
-  entries: {},
+  entries: new Map(),
   list: [],
   stretch: { along: Boolean(at?.along), from: 0, to: -1 },
   playhead: -1,
@@ -41,7 +41,7 @@ export const newRoom = ({ visit, at }) => ({
 })
 
 export const shownCount = ({ list, stretch, playhead }) =>
-  stretch.along ? list.findLastIndex(post => post.moment <= playhead) + 1 : list.length
+  stretch.along ? sortedIndexBy(list, { moment: playhead + 1 }, post => post.moment) : list.length
 
 export const isAtEnd = ({ stretch }) => stretch.along || stretch.to === Infinity
 
@@ -50,32 +50,27 @@ export const isFollowing = room => room.placeId === null && isAtEnd(room)
 const heardUpTo = room => Number(room.cursor ?? -1)
 
 export function applyChanges(room, changes, cursor) {
-  const counting = room.cursor !== null && !room.stretch.along && !isFollowing(room)
-  let { entries, unseen } = room
-  let relist = false
+  const countsUnseen = room.cursor !== null && !room.stretch.along && !isFollowing(room)
+  const entries = new Map(room.entries)
+  let { list, unseen } = room
 
   for (const change of changes) {
-    const held = entries[change.id]
+    const held = entries.get(change.id)
     // Old news of a post that isn't held: it has been removed since, or lies outside the stretch.
     if (!held && change.version <= heardUpTo(room)) continue
     const entry = mergeChange(held, change)
-    if (entry === held) continue
-    if (entries === room.entries) entries = { ...entries }
-    entries[change.id] = entry
-    relist ||= bodyOf(entry) !== bodyOf(held)
-    if (counting && !held?.body && bodyOf(entry)?.seq > heardUpTo(room)) unseen += 1
+    entries.set(change.id, entry)
+    list = swapped(list, room.stretch, bodyOf(held), bodyOf(entry))
+    if (countsUnseen && !held?.body && bodyOf(entry)?.seq > heardUpTo(room)) unseen += 1
   }
 
-  const next = { ...room, entries, unseen, cursor: laterCursor(room.cursor, cursor) }
-  return sweep(relist ? trim(withList(next)) : next)
+  const next = { ...room, entries, list, unseen, cursor: laterCursor(room.cursor, cursor) }
+  return sweep(list === room.list ? next : trim(next))
 }
 
 export function extend(room, page, bounds) {
-  const next = withList({
-    ...room,
-    entries: withPosts(room.entries, page.items),
-    stretch: { ...room.stretch, ...bounds }
-  })
+  const entries = withPosts(room.entries, page.items)
+  const next = relist({ ...room, entries, stretch: { ...room.stretch, ...bounds } })
   // The reader is at the end that grew, so the other end gives way.
   const start = 'from' in bounds ? 0 : shownCount(next) - MOST_SHOWN
   return sweep(next.stretch.along && 'to' in bounds ? trim(next) : cut(next, start))
@@ -84,10 +79,11 @@ export function extend(room, page, bounds) {
 export function replace(room, page, stretch) {
   // What was heard while the page was on its way still counts, unless it was for another view.
   const sameView = page.view === room.view
-  const newer = pickBy(room.entries, entry => sameView && versionOf(entry) > Number(page.cursor))
-  const next = withList({
+  const newer = only(room.entries, entry => sameView && versionOf(entry) > Number(page.cursor))
+  const next = relist({
     ...room,
     entries: withPosts(newer, page.items),
+    list: [],
     stretch,
     view: page.view,
     cursor: sameView ? laterCursor(room.cursor, page.cursor) : page.cursor,
@@ -105,17 +101,30 @@ export function movePlayhead(room, playhead) {
 }
 
 function withPosts(entries, posts) {
-  const merged = posts.map(post => [post.id, mergeChange(entries[post.id], postChange(post))])
-  return { ...entries, ...Object.fromEntries(merged) }
+  const merged = posts.map(post => [post.id, mergeChange(entries.get(post.id), postChange(post))])
+  return new Map([...entries, ...merged])
 }
 
-function withList(room) {
+const only = (entries, test) => new Map([...entries].filter(([, entry]) => test(entry)))
+
+function relist(room) {
   const { entries, stretch } = room
-  const list = Object.values(entries)
+  const list = [...entries.values()]
     .map(bodyOf)
-    .filter(body => body && holds(stretch, body))
+    .filter(post => post && holds(stretch, post))
     .sort((a, b) => keyOf(stretch, a) - keyOf(stretch, b))
   return { ...room, list }
+}
+
+// The list with a post's old body taken out and its new one put in. Either may be missing.
+function swapped(list, stretch, before, after) {
+  const [leaves, enters] = [before, after].map(post => post && holds(stretch, post))
+  if (before === after || !(leaves || enters)) return list
+  const next = list.slice()
+  const placeOf = post => sortedIndexBy(next, post, one => keyOf(stretch, one))
+  if (leaves) next.splice(placeOf(before), 1)
+  if (enters) next.splice(placeOf(after), 0, after)
+  return next
 }
 
 // Drops the oldest posts, but none near the reader's place: there the newest give way instead.
@@ -141,8 +150,8 @@ function cut(room, first) {
 // a page that is on its way, or by the feed before the cursor has passed it.
 function sweep(room) {
   const { entries, list, paging, stretch } = room
-  if (paging || Object.keys(entries).length === list.length) return room
+  if (paging || entries.size === list.length) return room
   const matters = entry =>
     (bodyOf(entry) && holds(stretch, bodyOf(entry))) || versionOf(entry) > heardUpTo(room)
-  return { ...room, entries: pickBy(entries, matters) }
+  return { ...room, entries: only(entries, matters) }
 }

@@ -90,7 +90,7 @@ test('batches in any order, with repeats, end in the timeline that the server ha
       for (let at = 0; at < heard.length; at += batchSize) {
         room = applyChanges(room, heard.slice(at, at + batchSize))
       }
-      expect(room.list.map(({ id }) => postOf(room.entries[id]))).toEqual(visible)
+      expect(room.list.map(({ id }) => postOf(room.entries.get(id)))).toEqual(visible)
     }),
     { seed: 7, numRuns: 300 }
   )
@@ -100,7 +100,7 @@ test('a late copy of a removed post does not bring it back', () => {
   const post = postChange(newPost('a', 1))
   const removal = CHANGE_OF_EVENT['post:removed']({ postId: 'a', version: 2 })
   const room = applyChanges(emptyRoom(), [post, removal], '2')
-  expect(room.entries).toEqual({})
+  expect(room.entries.size).toBe(0)
   expect(applyChanges(room, [post]).list).toEqual([])
 })
 
@@ -118,6 +118,6 @@ test('a room holds no more after a long busy show than after a minute of it', ()
     ]
     room = applyChanges(room, changes, `${version + 1}`)
   }
-  expect(Object.keys(room.entries).length).toBeLessThanOrEqual(MOST_SHOWN)
+  expect(room.entries.size).toBeLessThanOrEqual(MOST_SHOWN)
   expect(room.list.at(-1).id).toBe('p3999')
 })

@@ -56,12 +56,12 @@ const shownPost = weakMapMemoize((entry, taps, hidesQuote) => {
 
 export function selectPost(state, episodeId, postId) {
   const { entries, stretch, playhead } = selectRoom(state, episodeId)
-  const body = bodyOf(entries[postId])
+  const body = bodyOf(entries.get(postId))
   if (!body) return undefined
   const quote = body.replyTo
   const spoils = () => stretch.along && (quote.moment ?? Infinity) > playhead
   const hidesQuote = Boolean(quote) && (spoils() || hasMutedWord(quote, selectMutedWords(state)))
-  return shownPost(entries[postId], state.taps[postId], hidesQuote)
+  return shownPost(entries.get(postId), state.taps[postId], hidesQuote)
 }
 
 export const selectUnseenCount = fromRoom(room => room.unseen)
@@ -71,5 +71,5 @@ export const selectListeners = fromRoom(room =>
 )
 
 export const selectPlaceTime = fromRoom(
-  room => (bodyOf(room.entries[room.placeId]) ?? room.list.at(-1))?.createdAt
+  room => (bodyOf(room.entries.get(room.placeId)) ?? room.list.at(-1))?.createdAt
 )
