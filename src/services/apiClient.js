@@ -18,9 +18,11 @@ export function createApiClient({ baseUrl, timeoutMs = TIMEOUT_MS }) {
       })
       const { status, headers } = response
       const text = await response.text()
+      // A success that isn't JSON, such as a Wi-Fi network's sign-in page, must count as no answer.
+      const isJson = response.ok || headers.get('content-type')?.includes('json')
       return {
         status,
-        body: text && headers.get('content-type')?.includes('json') ? JSON.parse(text) : null,
+        body: text && isJson ? JSON.parse(text) : null,
         retryAfter: Number(headers.get('retry-after')) || undefined,
         serverTime: Date.parse(headers.get('date')) || undefined
       }

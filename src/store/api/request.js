@@ -25,7 +25,7 @@ export const request =
 
     const answered = answer !== null && !isFromGateway(answer)
     if (answered !== selectOnline(getState())) dispatch(answered ? cameOnline() : wentOffline())
-    if (!answered) return { error: OFFLINE }
+    if (!answered) return { error: { ...OFFLINE, retryAfter: answer?.retryAfter } }
 
     const { status, body, retryAfter, serverTime } = answer
     if (serverTime) dispatch(compareClocks(serverTime, sentAt))

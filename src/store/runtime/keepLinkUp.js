@@ -2,7 +2,13 @@ import { createAction, isAnyOf } from '@reduxjs/toolkit'
 
 import { backoffMs } from '../../tools/backoff.js'
 import { isPassing } from '../api/request.js'
-import { refreshUser, selectOnboarded, selectToken, selectUserId, userUpdated } from '../session/index.js'
+import {
+  refreshUser,
+  selectOnboarded,
+  selectToken,
+  selectUserId,
+  userUpdated
+} from '../session/index.js'
 import { changed } from '../workers.js'
 import {
   cameOnline,
@@ -49,13 +55,7 @@ export function keepLinkUp({ store: { dispatch, getState }, services: { link }, 
 
   // Each of these is a time at which an `account:changed` may have been missed.
   listen({
-    matcher: isAnyOf(
-      started,
-      cameOnline,
-      cameToForeground,
-      linkOpened,
-      linkRefused
-    ),
+    matcher: isAnyOf(started, cameOnline, cameToForeground, linkOpened, linkRefused),
     async effect(action, { cancelActiveListeners, delay }) {
       cancelActiveListeners()
       for (let failures = 1; ; failures++) {

@@ -18,7 +18,6 @@ const copySchema = z.object({
       id: z.string(),
       text: z.string(),
       seq: z.number(),
-      version: z.number(),
       reactionCounts: z.looseObject({})
     })
   )

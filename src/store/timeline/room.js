@@ -83,7 +83,6 @@ export function replace(room, page, stretch) {
   const next = relist({
     ...room,
     entries: withPosts(newer, page.items),
-    list: [],
     stretch,
     view: page.view,
     cursor: sameView ? laterCursor(room.cursor, page.cursor) : page.cursor,

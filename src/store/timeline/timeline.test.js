@@ -183,6 +183,18 @@ test('a block takes the other person off the screen and the device, and the plac
   expect(ann.storage.rows.get('dialglow:cache')).not.toContain('unwelcome')
 })
 
+test('when the server goes back to a backup, so does the room', async () => {
+  const posts = world.sayMany(3)
+  const ann = await world.enterRoom()
+  const revive = world.killServer()
+  world.backend.table('posts').delete(posts[2].id)
+  world.episode.version = 2
+  revive()
+  await pass()
+  world.say('anew')
+  expect(ann.texts()).toEqual(['0', '1', 'anew'])
+})
+
 test('a restored post comes back with my own reactions on it', async () => {
   const post = world.say('Back again')
   world.backend.feed.react(world.ann.user, post, 'heart')

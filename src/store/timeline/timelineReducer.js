@@ -97,7 +97,9 @@ const ROOM_REDUCERS = {
 function openedRoom({ visit, at, copy }) {
   const room = newRoom({ visit, at })
   if (!copy) return room
-  const { items, hasOlder, view } = copy
+  const { hasOlder, view } = copy
+  // Whatever the server says comes before the device's copy, even after going back to a backup.
+  const items = copy.items.map(post => ({ ...post, version: 0 }))
   const stretch = { along: false, from: hasOlder ? items[0].seq : -Infinity, to: Infinity }
   return {
     ...replace(targeted(room, null), { items, view, cursor: null }, stretch),
