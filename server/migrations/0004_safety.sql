@@ -27,7 +27,7 @@ CREATE TABLE reports (
 CREATE INDEX ON reports (reporter_id, target_type, target_id);
 CREATE UNIQUE INDEX reports_one_open ON reports (target_type, target_id, reporter_id)
   WHERE status = 'open';
-CREATE INDEX reports_by_age ON reports (created_at, id) WHERE status = 'open';
+CREATE INDEX reports_queue ON reports (target_id, created_at, id) WHERE status = 'open';
 CREATE INDEX ON reports (target_id, target_type);
 CREATE INDEX ON reports (author_id);
 CREATE INDEX ON reports (reviewer_id);

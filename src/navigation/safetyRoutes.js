@@ -1,3 +1,5 @@
+import { REPORT_TARGETS } from '@dialglow/rules/reports'
+
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen/BlockedUsersScreen.jsx'
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen/DeleteAccountScreen.jsx'
 import { LogScreen } from '../screens/ModeratorScreens/LogScreen.jsx'
@@ -17,7 +19,11 @@ const moderatorRoutes = [
 ]
 
 export const safetyRoutes = [
-  { name: 'Report', component: ReportScreen, path: 'report/:targetType/:targetId' },
+  {
+    name: 'Report',
+    component: ReportScreen,
+    path: `report/:targetType(${REPORT_TARGETS.join('|')})/:targetId`
+  },
   { name: 'Profile', component: ProfileScreen, path: 'users/:userId', sheet: 'profile.title' },
   { name: 'BlockedUsers', component: BlockedUsersScreen, path: 'me/blocked' },
   { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'me/delete' },

@@ -6,7 +6,7 @@ import { eraseFromPrograms } from '../programs/index.js'
 import { wakeAccount } from '../realtime/wake.js'
 import { eraseFromRequests } from '../requests/index.js'
 import { episodesTouchedBy, eraseFromEpisode } from '../timeline/index.js'
-import { eraseFromSafety } from './eraseFromSafety.js'
+import { eraseFromReports } from './eraseFromReports.js'
 
 export const ERASE_USER = 'erase_user'
 
@@ -15,7 +15,6 @@ const ERASURES = [
   eraseFromMeetups,
   eraseFromRequests,
   eraseFromPrograms,
-  eraseFromSafety,
   eraseFromNotifications,
   eraseAccount
 ]
@@ -28,6 +27,7 @@ export async function markDeleted(tx, userId) {
   )
   if (rowCount === 0) return
   await tx.query('DELETE FROM sessions WHERE user_id = $1', [userId])
+  await eraseFromReports(tx, userId)
   await cancelMeetupsHostedBy(tx, userId)
   await wakeAccount(tx, userId)
   await enqueue(tx, ERASE_USER, { userId })

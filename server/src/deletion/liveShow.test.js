@@ -9,12 +9,13 @@ import { eventually } from '../../../test/safety/eventually.js'
 import { ok, openRoom } from '../../../test/safety/scenes.js'
 import { startServer } from '../../../test/support/server.js'
 import { startServerProcess } from '../../../test/support/serverProcess.js'
+import { openSocket } from '../../../test/support/socket.js'
 import { episodesTouchedBy, recountEpisode } from '../timeline/index.js'
 
 const EPISODES = 4
 const POSTS = 10_000
 const REACTIONS = 50_000
-const PAUSE_BETWEEN_WRITES_MS = 150
+const PAUSE_BETWEEN_WRITES_MS = 250
 
 async function addPosts(db, episode, author, text, count) {
   const posts = await db.rows(
@@ -92,6 +93,9 @@ test('a huge account is erased during a live show, though its server is killed h
 
   // The crowd talks to this process, which runs no jobs. The other one erases, and is killed.
   const doomed = await startWorker()
+  const sockets = await Promise.all(
+    [server, doomed].map(({ url }) => openSocket(url, leaver.token))
+  )
   const stopShow = startShow(rooms, crowd)
   cleanups.push(stopShow)
 
@@ -107,6 +111,7 @@ test('a huge account is erased during a live show, though its server is killed h
     await eventually(async () =>
       assert.ok(await count('pg_stat_activity WHERE $1 = ANY(pg_blocking_pids(pid))', [pid]))
     )
+    for (const { closed } of sockets) assert.equal(await closed, 'io server disconnect')
     await doomed.kill()
   })
   const left = await postsLeft()

@@ -17,7 +17,11 @@ const SAME_CASE = `reports first JOIN reports report
   ON (report.target_id, report.target_type) = (first.target_id, first.target_type)
   AND report.reviewed_at IS NOT DISTINCT FROM first.reviewed_at`
 
-async function describeCases(db, reports) {
+// An operator who is reported doesn't learn by whom.
+export const shieldReporter = (report, operatorId) =>
+  report.authorId === operatorId ? { ...report, reporterId: null } : report
+
+async function describeCases(db, operatorId, reports) {
   const counts = await db.rows(
     `SELECT first.id, report.reason, count(*) FROM ${SAME_CASE}
      WHERE first.id = ANY($1)
@@ -27,42 +31,37 @@ async function describeCases(db, reports) {
   )
   const reasons = groupBy(counts, ({ id }) => id)
   return (await withTargets(db, reports)).map(report => ({
-    ...report,
-    // A deleted account's words are hidden from the first moment, not only once they are erased.
-    content: report.target && report.content,
+    ...shieldReporter(report, operatorId),
     reasons: reasons[report.id],
     reportCount: sumBy(reasons[report.id], ({ count }) => count)
   }))
 }
 
 // The oldest open report on each target stands for all of them.
-export async function listQueue(db, page) {
+export async function listQueue(db, operatorId, page) {
   const sql = `
-    SELECT *, ${OVERDUE} AS overdue FROM reports first
-    WHERE status = 'open' AND NOT EXISTS (
-      SELECT FROM reports earlier
-      WHERE (earlier.target_type, earlier.target_id) = (first.target_type, first.target_id)
-        AND earlier.status = 'open'
-        AND (earlier.created_at, earlier.id) < (first.created_at, first.id))`
+    SELECT *, ${OVERDUE} AS overdue FROM reports WHERE id = ANY(ARRAY(
+      SELECT DISTINCT ON (target_id) id FROM reports WHERE status = 'open'
+      ORDER BY target_id, created_at, id))`
   const { items, next } = await readPage(db, { sql, keys: ['created_at', 'id'] }, page)
-  return { items: await describeCases(db, items), next }
+  return { items: await describeCases(db, operatorId, items), next }
 }
 
-export async function readCase(db, reportId) {
+export async function readCase(db, operatorId, reportId) {
   const first = await db.row(`SELECT *, ${OVERDUE} AS overdue FROM reports WHERE id = $1`, [
     reportId
   ])
   if (!first) throw notFound()
-  const [report] = await describeCases(db, [first])
+  const [report] = await describeCases(db, operatorId, [first])
 
   const reports = await db.rows(
     `SELECT report.id, report.reason, report.note, report.created_at,
-       reporter.handle AS reporter_handle
+       (SELECT handle FROM users WHERE id = report.reporter_id AND status <> 'deleted'
+          AND report.author_id IS DISTINCT FROM $3) AS reporter_handle
      FROM ${SAME_CASE}
-     LEFT JOIN users reporter ON reporter.id = report.reporter_id AND reporter.status <> 'deleted'
      WHERE first.id = $1
      ORDER BY report.note IS NULL, report.reason = 'danger' DESC, report.created_at LIMIT $2`,
-    [reportId, REPORTS_SHOWN]
+    [reportId, REPORTS_SHOWN, operatorId]
   )
   const versions = await db.rows(
     `SELECT report.content FROM ${SAME_CASE}
@@ -74,7 +73,7 @@ export async function readCase(db, reportId) {
   return {
     ...report,
     reports,
-    versions: report.target ? versions.map(({ content }) => content) : [],
+    versions: versions.map(({ content }) => content),
     context: await readContext(db, report),
     meetup: await readMeetupFacts(db, report),
     author: await readRecord(db, report.authorId)

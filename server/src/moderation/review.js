@@ -6,6 +6,7 @@ import { notify } from '../notifications/index.js'
 import { lockSchedule } from '../programs/locks.js'
 import { readTarget } from '../reports/targets.js'
 import { logAction } from './log.js'
+import { shieldReporter } from './queue.js'
 import { recentPostIds, remove } from './removals.js'
 import { suspend } from './suspensions.js'
 
@@ -85,5 +86,5 @@ export async function review(tx, operatorId, reportId, decision) {
   await remove(tx, operatorId, await planRemovals(tx, openCase, authorId, decision))
 
   await notify(tx, { userIds: reporterIds, type: 'report_reviewed', reportId })
-  return report
+  return shieldReporter(report, operatorId)
 }

@@ -185,11 +185,14 @@ test('one review suspends, cancels meetups and removes the last day, and can be 
   assert.equal(context.recent.length, 4)
 })
 
-test('an operator cannot suspend themselves, and the report stays open', async () => {
-  const { ann, operator, queue } = await scene()
+test('a reported operator cannot suspend themselves, or learn who reported them', async () => {
+  const { ann, operator, queue, caseOf } = await scene()
   const first = await report(ann, 'user', operator)
   assert.equal((await decide(operator, first, 'suspend', { reason: 'Oops' })).status, 403)
-  assert.equal((await queue()).length, 1)
+
+  const seen = [await queue(), await caseOf(first), await ok(decide(operator, first, 'dismiss'))]
+  assert.equal(seen[0].length, 1)
+  assert.doesNotMatch(JSON.stringify(seen), new RegExp(`${ann.id}|${ann.handle}`))
 })
 
 test('a reported program comes back for its reporter when the report is dismissed', async () => {

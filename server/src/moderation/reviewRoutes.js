@@ -38,7 +38,7 @@ export default async function reviewRoutes(app) {
       querystring: pageQuery,
       response: { 200: listOf(queueItemSchema) }
     }),
-    ({ query }) => listQueue(app.db, query)
+    ({ user, query }) => listQueue(app.db, user.id, query)
   )
 
   app.get(
@@ -48,7 +48,7 @@ export default async function reviewRoutes(app) {
       params: idParams,
       response: { 200: caseSchema }
     }),
-    ({ params }) => readCase(app.db, params.id)
+    ({ user, params }) => readCase(app.db, user.id, params.id)
   )
 
   for (const [name, { decide, ...schema }] of Object.entries(DECISIONS)) {

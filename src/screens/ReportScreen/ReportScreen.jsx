@@ -44,7 +44,7 @@ export function ReportScreen({ navigation, route }) {
 
   return (
     <FormScreen
-      title={t('report.title', { context: targetType })}
+      title={t(`report.titles.${targetType}`)}
       form={form}
       onSubmit={submit}
       submitLabel={t('report.send')}

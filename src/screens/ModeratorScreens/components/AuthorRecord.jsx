@@ -23,7 +23,7 @@ export function AuthorRecord({ author }) {
               {author.handle}
             </Text>
             <Text variant="bodyMedium" quiet>
-              {t('profile.since', { date: format.day(author.createdAt) })}
+              {t('review.joined', { date: format.day(author.createdAt) })}
             </Text>
             {author.status === 'suspended' && (
               <Tag tone="error" label={t('review.status.suspended')} />
@@ -67,5 +67,5 @@ const makeStyles = ({ space, textScale }) => ({
     paddingHorizontal: space * 2,
     paddingBottom: space * 2
   },
-  figure: { flexGrow: 1, flexBasis: space * 9 * textScale }
+  figure: { flexGrow: 1, flexBasis: space * 7.5 * textScale }
 })

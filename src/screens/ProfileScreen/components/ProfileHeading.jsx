@@ -54,7 +54,7 @@ export function ProfileHeading({ query, isMe }) {
           {profile.handle}
         </Text>
         <Text variant="bodyMedium" quiet>
-          {t('profile.since', { date: format.day(profile.createdAt) })}
+          {t('myPage.since', { month: format.monthAndYear(profile.createdAt) })}
         </Text>
       </View>
       {isMe && <Tag label={t('profile.you')} tone="selected" />}

@@ -1,6 +1,6 @@
 // A report outlives its reporter, so that leaving never lets someone else off. Notes about the
 // leaver go with their own, because such notes tend to name or quote them.
-export async function eraseFromSafety(tx, userId) {
+export async function eraseFromReports(tx, userId) {
   await tx.query(
     `UPDATE reports SET
        note = CASE WHEN $1 IN (reporter_id, author_id) THEN NULL ELSE note END,
