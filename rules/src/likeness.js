@@ -1,5 +1,5 @@
 // How alike two search keys are.
-import { escapeRegExp, intersection, range, sumBy, uniq } from 'es-toolkit'
+import { escapeRegExp, range, sumBy } from 'es-toolkit'
 import { distance } from 'fastest-levenshtein'
 
 const CLOSE_TRIGRAMS = 0.75
@@ -9,11 +9,14 @@ const WEIGHT_PER_TYPO = 7
 // A kanji, kana or hangul says about as much as two letters.
 const weigh = key => sumBy([...key], character => (character >= '\u2e80' ? 2 : 1))
 
-const trigrams = key => uniq(range(key.length).map(at => ` ${key} `.slice(at, at + 3)))
+function trigrams(key) {
+  const padded = ` ${key} `
+  return new Set(range(key.length).map(at => padded.slice(at, at + 3)))
+}
 
 function trigramShare(a, b) {
   const [ofA, ofB] = [trigrams(a), trigrams(b)]
-  return (2 * intersection(ofA, ofB).length) / (ofA.length + ofB.length)
+  return (2 * [...ofA].filter(gram => ofB.has(gram)).length) / (ofA.size + ofB.size)
 }
 
 // The shorter a name, the less may stand around it: "PM" is inside many names by chance.
@@ -33,10 +36,10 @@ function typoPattern(key) {
 }
 
 function differByTypos(a, b) {
-  const allowed = Math.min(2, Math.floor(Math.max(weigh(a), weigh(b)) / WEIGHT_PER_TYPO))
   const edits = distance(a, b)
+  if (edits > 2) return false
   const swapped = edits === 2 && [...a].sort().join('') === [...b].sort().join('')
-  return (swapped ? 1 : edits) <= allowed
+  return (swapped ? 1 : edits) * WEIGHT_PER_TYPO <= Math.max(weigh(a), weigh(b))
 }
 
 // From 0, not worth a warning, to 1, the same key.

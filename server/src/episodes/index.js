@@ -1,2 +1,2 @@
-export { getEpisode, readEpisode } from './queries.js'
+export { readEpisode } from './queries.js'
 export { setEpisodeStatus } from './status.js'

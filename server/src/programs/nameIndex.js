@@ -15,8 +15,9 @@ const besideEnding = (select, column) => `
 // A name that shares a long run of characters with the key sorts next to one of the key's endings.
 // Whole names get their own turn, or longer ones that hold them would crowd them out.
 export const nearest = key => `(SELECT program_id FROM suffixes_of(${key}) ending, LATERAL (
-  ${besideEnding('SELECT program_id FROM name_suffixes WHERE', 'suffix')} UNION ALL
-  ${besideEnding(`SELECT id FROM programs WHERE status = 'visible' AND`, 'name_loose')}) near)`
+  ${besideEnding('SELECT program_id, suffix FROM name_suffixes WHERE', 'suffix')} UNION ALL
+  ${besideEnding(`SELECT id, name_loose FROM programs WHERE status = 'visible' AND`, 'name_loose')}
+  ) near WHERE suffix ^@ left(ending, 2))`
 
 // One slip leaves one half of a key whole, unless it swaps the two characters in the middle.
 export function typoProofParts(key) {

@@ -6,7 +6,7 @@ import { useRequestProgramMutation } from '../../store/requests/index.js'
 import { Text, TextField, useSchemaForm, useToast } from '../../ui/index.js'
 import { FormScreen } from '../components/FormScreen.jsx'
 import { useClash } from '../components/useClash.js'
-import { NamesakeSheet } from '../ProgramFormScreens/components/NamesakeSheet.jsx'
+import { NamesakeSheet } from '../components/NamesakeSheet.jsx'
 
 export function RequestProgramScreen({ navigation, route }) {
   const { t } = useTranslation()

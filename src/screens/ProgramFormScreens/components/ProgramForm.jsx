@@ -5,10 +5,10 @@ import { deviceTimeZone } from '../../../tools/timeZones.js'
 import { TextField, useSchemaForm } from '../../../ui/index.js'
 import { FormScreen } from '../../components/FormScreen.jsx'
 import { GenreField } from '../../components/GenreField.jsx'
+import { NamesakeSheet } from '../../components/NamesakeSheet.jsx'
 import { TimeZoneField } from '../../components/TimeZoneField.jsx'
 import { useClash } from '../../components/useClash.js'
 import { ArtworkField } from './ArtworkField.jsx'
-import { NamesakeSheet } from './NamesakeSheet.jsx'
 import { fromSlotValues, SlotFields, toSlotValues } from './SlotFields.jsx'
 
 const toValues = program => ({

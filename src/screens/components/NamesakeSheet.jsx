@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
-import { Button, Card } from '../../../ui/index.js'
-import { ClashSheet } from '../../components/ClashSheet.jsx'
-import { ProgramRow } from '../../components/ProgramRow.jsx'
+import { Button, Card } from '../../ui/index.js'
+import { ClashSheet } from './ClashSheet.jsx'
+import { ProgramRow } from './ProgramRow.jsx'
 
 // The server leaves `existing` out when the listener has reported that program.
 export function NamesakeSheet({ clash, anywayLabel, onOpen, onSaveAnyway, onDismiss }) {
