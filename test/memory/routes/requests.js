@@ -28,15 +28,16 @@ export function requestRoutes({ api, route, table, all, insert, isHidden }) {
 
   route('POST /requests', { access: 'writer', body: requestInput }, ({ user, body }, reply) => {
     const nameNormalized = nameKey(body.name)
-    const named = (name, status) =>
-      all(name).find(one => one.nameNormalized === nameNormalized && one.status === status)
-    const program = named('programs', 'visible')
+    const named = name => all(name).filter(one => nameKey(one.name) === nameNormalized)
+    const program = named('programs').find(one => one.status !== 'removed')
     if (program) {
       const existing = isHidden(user.id, program.id) ? undefined : program
       throw new Refusal(409, 'duplicate_program', { beside: { existing } })
     }
     const fresh = { name: body.name, nameNormalized, status: 'open', programId: null, reason: null }
-    const request = named('program_requests', 'open') ?? insert('program_requests', fresh)
+    const request =
+      named('program_requests').find(one => one.status === 'open') ??
+      insert('program_requests', fresh)
     if (votesFor(request).length === 0) reply.status = 201
     const vote =
       votesFor(request).find(one => one.userId === user.id) ??
