@@ -1,7 +1,8 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import NetInfo from '@react-native-community/netinfo'
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake'
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { BackHandler, Linking, Share } from 'react-native'
+import { BackHandler, Linking, Platform, Share } from 'react-native'
 
 import { fill, pickDate, press, renderApp, settle } from '../test/app/renderApp.jsx'
 import { createMemoryBackend } from '../test/memory/index.js'
@@ -164,6 +165,23 @@ describe('the frame', () => {
     await back()
     await press('Discard')
     expect(await selectedTab('Home')).toBeVisible()
+  })
+
+  test('on Android a menu acts at once, and a date is picked in the system’s dialog', async () => {
+    await renderApp(await withEpisode())
+    const dialog = jest.spyOn(DateTimePickerAndroid, 'open')
+    dialog.mockImplementation(({ onValueChange }) =>
+      onValueChange({}, new Date(2020, 0, 18, 23, 30))
+    )
+    const pressOnAndroid = async (...control) => {
+      const system = jest.replaceProperty(Platform, 'OS', 'android')
+      await press(...control).finally(system.restore)
+    }
+
+    await pressOnAndroid('More')
+    await pressOnAndroid(/Edit|Correct/, 'menuitem')
+    await pressOnAndroid('Air date')
+    expect(screen.getByText('Sat 18 Jan 2020')).toBeVisible()
   })
 
   test('the screen is kept on only while an episode is in front', async () => {

@@ -57,6 +57,18 @@ test('every rule that a form can break has words of its own', () => {
   ).toEqual([])
 })
 
+test('every conflict that the server can answer with has words of its own', () => {
+  const codes = captures(sourceOf('server/src'), /ApiError\(\s*409,\s*'(\w+)'/g)
+  expect(codes).toContain('handle_taken')
+  // A similar name is a question, which the program form puts in its own way.
+  expect(
+    difference(
+      codes.map(code => `errors.${code}`),
+      [...keys, 'errors.similar_program']
+    )
+  ).toEqual([])
+})
+
 test('every icon that a screen names is in the icon font', () => {
   const icons = captures(app, /(?:\b(?:icon|activeIcon): '|\bicon="|<Icon\s+name=")([\w-]+)/g)
   expect(icons.filter(icon => !(icon in glyphs))).toEqual([])

@@ -4,7 +4,7 @@ import {
   StackActions,
   useNavigationContainerRef
 } from '@react-navigation/native'
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
@@ -13,6 +13,7 @@ import { useServices } from '../services/ServicesContext.js'
 import { selectLiveCode } from '../store/account/index.js'
 import { selectUser, selectUserId } from '../store/session/index.js'
 import { useTheme } from '../styles/index.js'
+import { useOverlays } from '../ui/index.js'
 import { createLinking, TABS } from './linking.js'
 import { RootStack } from './RootStack.jsx'
 import { routesFor, stageOf, tabRoutes } from './routes.js'
@@ -54,6 +55,9 @@ export function Navigation({ restarted }) {
   const routes = useMemo(() => routesFor(stage, role), [stage, role])
   const linking = useMemo(() => createLinking(routes, api.baseUrl), [routes, api.baseUrl])
   const theme = useMemo(() => navigationTheme(appTheme), [appTheme])
+
+  const { withdrawQuestion } = useOverlays()
+  useEffect(() => withdrawQuestion, [withdrawQuestion, visit])
 
   // The address that the app was opened at counts only until someone signs in or out.
   const [firstVisit, setFirstVisit] = useState(restarted ? null : visit)

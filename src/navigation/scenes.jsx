@@ -1,8 +1,15 @@
-import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
+import {
+  useFocusEffect,
+  useIsFocused,
+  useNavigation,
+  useNavigationState,
+  useRoute
+} from '@react-navigation/native'
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { Sheet } from '../ui/index.js'
+import { Sheet, useOverlays } from '../ui/index.js'
 
 // A hidden tab or a covered screen stays mounted. `inert` keeps a browser's keyboard out of it.
 export function Scene({ sheetNames, children }) {
@@ -12,6 +19,10 @@ export function Scene({ sheetNames, children }) {
       type === 'tab' ? routes[index] : routes.findLast(({ name }) => !sheetNames.includes(name))
     return shown.key !== key
   })
+
+  // A browser's Back can take a screen away from under its menu.
+  const { closeMenu } = useOverlays()
+  useFocusEffect(useCallback(() => closeMenu, [closeMenu]))
 
   return (
     <View inert={hidden} style={styles.scene}>

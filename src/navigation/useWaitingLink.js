@@ -4,7 +4,7 @@ import { Linking } from 'react-native'
 import { useSelector, useStore } from 'react-redux'
 
 import { useServices } from '../services/ServicesContext.js'
-import { selectOnboarded } from '../store/session/index.js'
+import { refreshUser, selectOnboarded } from '../store/session/index.js'
 import { needsAccount, placeOf } from './linking.js'
 
 const KEY = 'dialglow:waitingLink'
@@ -21,16 +21,19 @@ export function useWaitingLink() {
   useEffect(() => {
     const isGuest = () => !selectOnboarded(store.getState())
 
-    function hold(url) {
+    async function hold(url) {
       const place = placeOf(url ?? '')
-      if (!isGuest() || !needsAccount(place)) return false
+      if (!needsAccount(place)) return false
+      // The session on the device may turn out to have ended.
+      await store.dispatch(refreshUser())
+      if (!isGuest()) return false
       setWaiting(place)
       storage.setItem(KEY, JSON.stringify({ place, until: Date.now() + PATIENCE_MS })).catch(noop)
       return true
     }
 
     attemptAsync(async () => {
-      if (hold(await Linking.getInitialURL())) return
+      if (await hold(await Linking.getInitialURL())) return
       const kept = JSON.parse(await storage.getItem(KEY))
       if (kept?.until > Date.now() && isGuest()) setWaiting(kept.place)
     })

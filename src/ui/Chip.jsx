@@ -11,7 +11,11 @@ export function Chip({ selected, icon, role = 'button', style, children, ...prop
   const { colors } = useTheme()
   const styles = useStyles(makeStyles)
   const color = selected ? colors.onPrimaryContainer : colors.onSurface
-  const state = { [STATE_OF_ROLE[role] ?? 'aria-checked']: selected }
+  // Phones don't know aria-pressed.
+  const state = {
+    [STATE_OF_ROLE[role] ?? 'aria-checked']: selected,
+    accessibilityState: role === 'button' ? { selected } : undefined
+  }
 
   return (
     <Touchable role={role} style={[styles.target, style]} {...state} {...props}>

@@ -91,10 +91,27 @@ test('a guest who can’t reach the server is told so, and can try again', async
   expect(await screen.findByText('Continue with email')).toBeVisible()
 })
 
-test('a session that has ended leads back to sign-in, with a word of why', async () => {
+test('a link opened on a session that has ended leads to sign-in, and then on to its place', async () => {
   const backend = createMemoryBackend()
-  backend.refuse(/GET \/me$/, 401)
-  await renderApp({ backend })
+  const listener = backend.addListener({ email: 'ann@example.com' })
+  backend.table('sessions').clear()
+  await renderApp({ backend, listener, path: 'me/muted-words' })
   expect(await screen.findByText(/You’ve been signed out/)).toBeVisible()
+
+  await askForCode('ann@example.com')
+  await fill('8-digit code', lastCode(backend))
+  expect(await screen.findByText('Nothing is muted')).toBeVisible()
+})
+
+test('a newcomer who doesn’t want to go on can delete the account', async () => {
+  const backend = createMemoryBackend()
+  await renderApp({
+    backend,
+    listener: backend.addListener({ handle: null, guidelinesAcceptedAt: null })
+  })
+  await press('More')
+  await press('Delete account', 'menuitem')
+  await press('Delete')
   expect(await screen.findByText('Continue with email')).toBeVisible()
+  expect(backend.all('users').filter(user => user.status === 'active')).toEqual([])
 })

@@ -4,9 +4,10 @@ import { createContext, useContext } from 'react'
 export const OverlayCallsContext = createContext()
 export const OverlayStateContext = createContext()
 
-export const useActionMenu = () => useContext(OverlayCallsContext).openMenu
-export const useConfirm = () => useContext(OverlayCallsContext).confirm
-export const useToast = () => useContext(OverlayCallsContext).toast
+export const useOverlays = () => useContext(OverlayCallsContext)
+export const useActionMenu = () => useOverlays().openMenu
+export const useConfirm = () => useOverlays().confirm
+export const useToast = () => useOverlays().toast
 
 // An overlay covers the whole window, whatever the insets of the screen that opened it.
 export const useWindowInsets = () => useContext(OverlayStateContext).insets

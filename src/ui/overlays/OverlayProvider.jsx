@@ -16,6 +16,8 @@ export function OverlayProvider({ children }) {
   const calls = useMemo(
     () => ({
       openMenu: options => setMenu({ ...options, onClosed: () => setMenu(null) }),
+      closeMenu: () => setMenu(null),
+      withdrawQuestion: () => setQuestion(null),
       confirm: options =>
         new Promise(resolve => {
           const onAnswer = answer => {

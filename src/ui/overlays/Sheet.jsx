@@ -1,12 +1,12 @@
-import { useContext, useEffect, useId } from 'react'
+import { useEffect, useId } from 'react'
 
 import { BottomPanel } from './BottomPanel.jsx'
-import { OverlayCallsContext } from './OverlayContext.js'
+import { useOverlays } from './OverlayContext.js'
 import { OverlayOutlet } from './OverlayOutlet.jsx'
 
 export function Sheet({ visible, children, ...panel }) {
   const id = useId()
-  const { coverWith } = useContext(OverlayCallsContext)
+  const { coverWith } = useOverlays()
   useEffect(() => (visible ? coverWith(id) : undefined), [visible, coverWith, id])
   if (!visible) return null
 

@@ -1,8 +1,10 @@
 import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 
-import { TOUCH_TARGET, useStyles } from '../../styles/index.js'
+import { TOUCH_TARGET, useStyles, useTheme } from '../../styles/index.js'
+import { IconButton } from '../IconButton.jsx'
 import { Text } from '../Text.jsx'
 import { Touchable } from '../Touchable.jsx'
 import { useWindowInsets } from './OverlayContext.js'
@@ -14,6 +16,8 @@ const LIFT = 84
 
 // A plain one lets taps through, so that it never stands between a thumb and a reaction.
 export function Toast({ text, action, onDismiss }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
   const styles = useStyles(makeStyles)
   const insets = useWindowInsets()
 
@@ -42,6 +46,15 @@ export function Toast({ text, action, onDismiss }) {
               </Text>
             </Touchable>
           )}
+          {action && (
+            <IconButton
+              icon="close"
+              size={20}
+              label={t('general.hideToast')}
+              color={colors.inverseOnSurface}
+              onPress={onDismiss}
+            />
+          )}
         </View>
       </KeyboardStickyView>
     </View>
@@ -64,6 +77,11 @@ const makeStyles = ({ colors, column, radius, space }) => ({
     paddingVertical: space * 1.75,
     color: colors.inverseOnSurface
   },
-  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space * 2 },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space
+  },
   actionLabel: { color: colors.inversePrimary }
 })
