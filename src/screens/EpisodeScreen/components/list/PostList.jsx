@@ -14,6 +14,7 @@ import {
 } from '../../../../store/timeline/index.js'
 import { useTheme } from '../../../../styles/index.js'
 import { DraftRow } from '../../../components/DraftRow.jsx'
+import { ListCell } from '../../../components/ListCell.jsx'
 import { PostRow } from '../post/PostRow.jsx'
 import { useRoom } from '../RoomContext.js'
 import { LatestPill } from './LatestPill.jsx'
@@ -60,6 +61,7 @@ export function PostList({ ref, episodeId, timeline }) {
   const following = useFollowing({
     list,
     hand,
+    isLaidOut,
     startsAtEnd: !ids.includes(targetId),
     // Following would recycle the row that is being read aloud.
     canFollow: !hasNewer && !screenReaderIsOn
@@ -143,6 +145,7 @@ export function PostList({ ref, episodeId, timeline }) {
         drawDistance={160}
         initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={ListStart}
         ListFooterComponent={ListEnd}
         onStartReached={onStartReached}
