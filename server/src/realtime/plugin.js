@@ -2,6 +2,7 @@ import fastifyPlugin from 'fastify-plugin'
 import { Server } from 'socket.io'
 
 import { watchAccounts } from './accounts.js'
+import { shareAirtime } from './airtime.js'
 import { CONNECTION_OPTIONS, watchConnections } from './connections.js'
 import { deliver } from './deliveries.js'
 import { listenForWakeUps } from './listen.js'
@@ -12,6 +13,7 @@ export default fastifyPlugin(async function realtime(app) {
   const closing = new AbortController()
   const hub = {
     io: new Server(app.server, CONNECTION_OPTIONS),
+    broadcast: shareAirtime(),
     db: app.db,
     databaseUrl: app.settings.databaseUrl,
     log: app.log,

@@ -51,19 +51,44 @@ export class Section {
   async #tick() {
     clearTimeout(this.#reminder)
     if (this.sockets.size === 0) return
+    await this.#hub.broadcast({
+      sockets: this.sockets.size,
+      read: () => this.#read(),
+      send: news => this.#send(news)
+    })
+  }
 
+  async #read() {
+    const { db } = this.#hub
+    const { episodeId } = this.#room
     const now = performance.now()
-    const pace = paceFor(this.#room.size)
     const withCounts = now >= this.#dueAt.counts
     const withStats = now >= this.#dueAt.stats && this.#room.listeners > 0
-    const feed = await this.#read({
+
+    const feed = await readFeedChanges(db, episodeId, {
       bodies: this.#sent.bodies,
       counts: withCounts ? this.#sent.counts : null,
       dial: withStats ? this.#sent.dial : null
     })
+    if (feed.record !== this.#record) feed.episode = await readEpisode(db, episodeId)
+
+    const openPolls = new Map(
+      feed.changes.filter(({ poll }) => poll && !poll.closed).map(({ poll }) => [poll.id, poll])
+    )
+    if (openPolls.size > 0) {
+      const userIds = [...this.sockets].map(socket => socket.data.userId)
+      for (const voted of await readVoters(db, [...openPolls.keys()], userIds)) {
+        openPolls.get(voted.pollId).voters = voted.userIds
+      }
+    }
+    return { feed, now, withCounts, withStats }
+  }
+
+  #send({ feed, now, withCounts, withStats }) {
     // Once empty it is replaced, and its name may already be another's.
     if (this.sockets.size === 0) return
 
+    const pace = paceFor(this.#room.size)
     this.#record = feed.record
     this.#sent.bodies = feed.version
     if (withCounts) {
@@ -93,24 +118,6 @@ export class Section {
       withCounts ? String(feed.version) : undefined
     )
     this.#remindOfHeldBack(feed.version)
-  }
-
-  async #read(after) {
-    const { db } = this.#hub
-    const { episodeId } = this.#room
-    const feed = await readFeedChanges(db, episodeId, after)
-    if (feed.record !== this.#record) feed.episode = await readEpisode(db, episodeId)
-
-    const openPolls = new Map(
-      feed.changes.filter(({ poll }) => poll && !poll.closed).map(({ poll }) => [poll.id, poll])
-    )
-    if (openPolls.size > 0) {
-      const userIds = [...this.sockets].map(socket => socket.data.userId)
-      for (const voted of await readVoters(db, [...openPolls.keys()], userIds)) {
-        openPolls.get(voted.pollId).voters = voted.userIds
-      }
-    }
-    return feed
   }
 
   #sendStats(everyone, { buckets: items, startAt, version }) {
