@@ -87,6 +87,19 @@ test('a job is finished although its process was killed in the middle of it', as
   await jobDone('interrupted')
 })
 
+test('a job that has used up its tries is kept for a week', async () => {
+  await server.db.query(
+    `SELECT graphile_worker.reschedule_jobs(attempts => 1, job_ids => ARRAY[(graphile_worker.add_job(
+       'hopeless', job_key => age, max_attempts => 1, run_at => now() - age::interval)).id])
+     FROM unnest(ARRAY['6 days', '8 days']) age`
+  )
+  await server.runJob('sweep_failed_jobs')
+  assert.deepEqual(
+    await server.db.rows(`SELECT key FROM graphile_worker.jobs WHERE task_identifier = 'hopeless'`),
+    [{ key: '6 days' }]
+  )
+})
+
 test('a database that is lost, or goes silent, gives 503s, and then requests and jobs recover', async t => {
   const proxy = await startDatabaseProxy(server.databaseUrl)
   t.after(proxy.close)

@@ -2,6 +2,8 @@ import ipaddr from 'ipaddr.js'
 
 import { sha256 } from './hash.js'
 
+export const EVERYONE = 'everyone'
+
 const subjectOf = text => sha256(text).toString('base64url')
 
 // One IPv6 subscriber holds a whole /64, so that counts as one address.
@@ -21,6 +23,6 @@ export function codeLimits(address, ip, { smsDailyLimit }) {
     { kind: 'codesForAddressFromIp', subject: to + from },
     { kind: 'codesForAddress', subject: to },
     { kind: 'codesFromIp', subject: from },
-    ...(address.phone ? [{ kind: 'texts', subject: 'everyone', max: smsDailyLimit }] : [])
+    ...(address.phone ? [{ kind: 'texts', subject: EVERYONE, max: smsDailyLimit }] : [])
   ]
 }

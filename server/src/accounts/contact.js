@@ -1,3 +1,6 @@
+import { refund, spend } from '../limits/index.js'
+import { EVERYONE } from './codeLimits.js'
+
 // A sender's own error may quote the address, and would carry it into logs and the job queue.
 export class DeliveryError extends Error {
   constructor(channel, { name, code, command, responseCode }) {
@@ -25,7 +28,12 @@ export async function contactUser(app, userId, compose) {
     [userId]
   )
   if (!user) return
-  await deliver(app, user, await compose(user.language)).catch(error => {
+  const message = await compose(user.language)
+  if (user.phone) await spend(app.db, 'texts', EVERYONE, app.settings.smsDailyLimit)
+  try {
+    await deliver(app, user, message)
+  } catch (error) {
+    if (user.phone && !error.mayHaveArrived) await refund(app.db, 'texts', EVERYONE)
     if (!error.noSuchAddress) throw error
-  })
+  }
 }

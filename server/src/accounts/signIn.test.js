@@ -6,6 +6,7 @@ import { countBy, range } from 'es-toolkit'
 import { clientFor } from '../../../test/support/client.js'
 import { codeIn } from '../../../test/support/codes.js'
 import { startServer } from '../../../test/support/server.js'
+import { contactUser } from './contact.js'
 import { hashCode, sha256 } from './hash.js'
 
 let server
@@ -115,6 +116,9 @@ test('texts go only to the chosen countries, and stop for the day while mail goe
   assert.equal(abroad.body.error.problems.phone.rule, 'sms_region')
   const texts = await atOnce(6, n => ask({ phone: `+1202555010${n}` }))
   assert.deepEqual(statuses(texts), { 202: 4, 429: 2 })
+  const { id } = await server.listener({ phone: '+12025550199' })
+  const notice = contactUser(server.app, id, () => ({ text: 'The meetup has moved.' }))
+  await assert.rejects(notice, { code: 'rate_limited' })
   assert.equal((await ask({ email: 'still@example.com' })).status, 202)
 })
 

@@ -5,6 +5,8 @@ import fp from 'fastify-plugin'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 
+import { PAGE_ROUTE } from '../http/schemas.js'
+
 const { version } = createRequire(import.meta.url)('../../package.json')
 
 const CALLERS = {
@@ -49,7 +51,5 @@ export const openapi = fp(async app => {
     },
     transform: describeRoute
   })
-  app.get('/openapi.json', { config: { access: 'guest' }, schema: { hide: true } }, async () =>
-    app.swagger()
-  )
+  app.get('/openapi.json', PAGE_ROUTE, async () => app.swagger())
 })
