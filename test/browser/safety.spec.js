@@ -104,7 +104,7 @@ test('two taps make two people vanish for each other, from their devices too', a
   await expect(rowOf(bensPage, 'Later, ann_awake')).toBeVisible()
 })
 
-test('a suspended listener reads on and sees why, until it is lifted', async ({
+test('a suspension, its lifting and an episode’s removal all reach an open timeline', async ({
   server,
   openApp
 }) => {
@@ -133,6 +133,13 @@ test('a suspended listener reads on and sees why, until it is lifted', async ({
   await button(page, 'Lift the suspension of ben').click()
   await confirm(page, 'Lift')
   await expect(composerOf(bensPage)).toBeVisible()
+
+  await page.goto(`episodes/${episode.id}`)
+  await expect(rowOf(page, 'The show goes on')).toBeVisible()
+  await button(page.getByRole('banner'), 'More').click()
+  await page.getByRole('menuitem', { name: 'Remove episode' }).click()
+  await confirm(page, 'Remove')
+  await expect(shown(bensPage, 'It may have been removed')).toBeVisible()
 })
 
 test('deleting an account signs out, takes its posts away and tells its guests', async ({

@@ -4,6 +4,7 @@ import { useGetReportQueueInfiniteQuery, WATCH_QUEUE } from '../../store/moderat
 import { EmptyState, SectionTitle } from '../../ui/index.js'
 import { PagedList } from '../components/PagedList.jsx'
 import { Screen } from '../components/Screen.jsx'
+import { CardSkeletons } from './components/CardSkeletons.jsx'
 import { ModeratorLinks } from './components/ModeratorLinks.jsx'
 import { QueueCard } from './components/QueueCard.jsx'
 
@@ -15,6 +16,7 @@ export function ModeratorScreen({ navigation }) {
     <Screen title={t('moderator.title')}>
       <PagedList
         query={query}
+        skeleton={<CardSkeletons heights={[132, 132, 132]} />}
         header={
           <>
             <ModeratorLinks />

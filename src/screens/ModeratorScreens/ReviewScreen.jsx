@@ -7,6 +7,7 @@ import { Notice } from '../../ui/index.js'
 import { QueryView } from '../components/QueryView.jsx'
 import { Screen } from '../components/Screen.jsx'
 import { AuthorRecord } from './components/AuthorRecord.jsx'
+import { CardSkeletons } from './components/CardSkeletons.jsx'
 import { Decisions } from './components/Decisions.jsx'
 import { ReasonsGiven } from './components/ReasonsGiven.jsx'
 import { ReportedContent } from './components/ReportedContent.jsx'
@@ -25,7 +26,7 @@ export function ReviewScreen({ route }) {
       onRefresh={query.refetch}
       footer={query.data?.status === 'open' && <Decisions report={query.data} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardSkeletons heights={[48, 280, 120]} />}>
         {report => (
           <View style={styles.case}>
             {report.status !== 'open' && (
