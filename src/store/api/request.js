@@ -2,7 +2,7 @@ import {
   cameOnline,
   clockCompared,
   selectClockOffset,
-  selectOnline,
+  selectConnection,
   wentOffline
 } from '../runtime/runtimeSlice.js'
 import { selectToken, signedOut } from '../session/sessionSlice.js'
@@ -20,11 +20,15 @@ export const request =
   ({ method = 'GET', ...call }) =>
   async (dispatch, getState, { api }) => {
     const token = selectToken(getState())
+    const connection = selectConnection(getState())
     const sentAt = Date.now()
     const answer = await api.request({ method, token, ...call }).catch(() => null)
 
     const answered = answer !== null && !isFromGateway(answer)
-    if (answered !== selectOnline(getState())) dispatch(answered ? cameOnline() : wentOffline())
+    // A request from before the connection last changed is old news, and would make it flap.
+    if (answered !== connection.online && connection === selectConnection(getState())) {
+      dispatch(answered ? cameOnline() : wentOffline())
+    }
     if (!answered) return { error: { ...OFFLINE, retryAfter: answer?.retryAfter } }
 
     const { status, body, retryAfter, serverTime } = answer

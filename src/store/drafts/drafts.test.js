@@ -60,7 +60,7 @@ test('a post whose answer is lost is made once', async () => {
   const lose = answer => (losses-- > 0 ? Promise.reject(new Error('Lost')) : answer)
   const ann = await world.startDevice({ api: meddling(world.backend.api, SENDS, lose) })
   write(ann, 'Once')
-  await pass(5000)
+  await pass(15_000)
   expect([world.callsTo(SENDS).length, posted(), waiting(ann)]).toEqual([3, ['Once'], []])
 })
 

@@ -3,16 +3,22 @@ import { createSlice } from '@reduxjs/toolkit'
 // What is true of this run alone. None of it is stored.
 export const runtimeSlice = createSlice({
   name: 'runtime',
-  initialState: { started: false, online: true, linkUp: false, linkCount: 0, clockOffset: 0 },
+  initialState: {
+    started: false,
+    connection: { online: true },
+    linkUp: false,
+    linkCount: 0,
+    clockOffset: 0
+  },
   reducers: {
     started(state) {
       state.started = true
     },
     cameOnline(state) {
-      state.online = true
+      state.connection = { online: true }
     },
     wentOffline(state) {
-      state.online = false
+      state.connection = { online: false }
     },
     linkOpened(state) {
       state.linkUp = true
@@ -27,7 +33,9 @@ export const runtimeSlice = createSlice({
   },
   selectors: {
     selectStarted: state => state.started,
-    selectOnline: state => state.online,
+    // A new object for each spell online or offline.
+    selectConnection: state => state.connection,
+    selectOnline: state => state.connection.online,
     // Tells one connection of the realtime link from the next. Null while it is down.
     selectLinkId: state => (state.linkUp ? state.linkCount : null),
     selectClockOffset: state => state.clockOffset
@@ -37,7 +45,7 @@ export const runtimeSlice = createSlice({
 export const { started, cameOnline, wentOffline, linkOpened, linkClosed, clockCompared } =
   runtimeSlice.actions
 
-export const { selectStarted, selectOnline, selectLinkId, selectClockOffset } =
+export const { selectStarted, selectConnection, selectOnline, selectLinkId, selectClockOffset } =
   runtimeSlice.selectors
 
 // The server's clock as last seen, in ms. It differs on each call: components use `useServerNow`.

@@ -6,18 +6,25 @@ import { request } from '../api/request.js'
 import { cameOnline, selectOnline, wentOffline } from './runtimeSlice.js'
 import { cameToForeground, connectionDoubted, networkLost, wentToBackground } from './signals.js'
 
+// A connection that is lost again sooner than this carries on with its backoff.
+const STEADY_MS = 2000
+
 // Online means that our server answers. What the device says of its network is only a hint.
 export function watchConnection({ store: { dispatch, getState }, services, listen, onStop }) {
   const online = () => selectOnline(getState())
+  let failures = 0
+  let onlineSince = 0
 
+  listen({ actionCreator: cameOnline, effect: () => (onlineSince = Date.now()) })
   listen({
     matcher: isAnyOf(wentOffline, connectionDoubted),
     async effect(action, { cancelActiveListeners, delay }) {
       cancelActiveListeners()
+      if (wentOffline.match(action) && Date.now() - onlineSince > STEADY_MS) failures = 0
       const askServer = () => dispatch(request({ path: '/health' }))
       let answer = connectionDoubted.match(action) ? await askServer() : {}
-      for (let failures = 1; !online(); failures++) {
-        await delay(backoffMs(failures, answer.error))
+      while (!online()) {
+        await delay(backoffMs(++failures, answer.error))
         if (!online()) answer = await askServer()
       }
     }

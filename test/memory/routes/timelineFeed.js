@@ -92,8 +92,10 @@ export function createFeed({ table, all, insert, isHidden, emitter }) {
     return { startAt, version: episode.version ?? 0, buckets: withIntensity(buckets) }
   }
 
-  const setStatus = (status, event) => id =>
+  const setStatus = (status, event) => id => {
     publish(Object.assign(table('posts').get(id), { status }), event)
+    for (const post of all('posts')) if (post.replyToId === id) publish(post, 'post:update')
+  }
 
   return {
     sees,
