@@ -79,9 +79,10 @@ export const darkColors = {
   onSurfaceDisabled: 'rgba(236, 231, 223, 0.42)',
   outline: '#8A8998',
   outlineVariant: '#2A2D3E',
-  inverseSurface: '#ECE7DF',
-  inverseOnSurface: '#1D1B20',
-  inversePrimary: '#8A4B00',
+  // Not truly inverse: a pale toast would dazzle in a dark room.
+  inverseSurface: '#393E5C',
+  inverseOnSurface: '#FBF8F3',
+  inversePrimary: '#FFB454',
   shadow: '#000000',
   scrim: '#000000',
   backdrop: 'rgba(0, 0, 0, 0.62)',

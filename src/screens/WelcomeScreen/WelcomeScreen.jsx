@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
@@ -22,6 +22,7 @@ function Welcome({ navigation }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
   const { top, bottom } = useSafeAreaInsets()
+  const short = useWindowDimensions().height < 640
   const expired = useSelector(selectSessionExpired)
 
   return (
@@ -31,7 +32,7 @@ function Welcome({ navigation }) {
           <View style={styles.brand}>
             <View>
               <Glow />
-              <Logo size={110} />
+              <Logo size={short ? 56 : 110} />
             </View>
             <Text variant="displaySmall" role="heading" aria-level={1} maxFontSizeMultiplier={1.2}>
               {t('general.appName')}

@@ -8,6 +8,7 @@ import { ActivityIndicator } from 'react-native-paper'
 import { itemsOf } from '../../store/api/index.js'
 import { useStyles } from '../../styles/index.js'
 import { Button, FAB_CLEARANCE, Text } from '../../ui/index.js'
+import { ListCell } from './ListCell.jsx'
 import { QueryView } from './QueryView.jsx'
 import { usePullToRefresh } from './usePullToRefresh.jsx'
 
@@ -30,6 +31,7 @@ export function PagedList({ query, header, empty, skeleton, missing, ...list }) 
       ref={scroller}
       data={items}
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_TOP}
       refreshControl={refreshControl}
