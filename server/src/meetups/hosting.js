@@ -7,7 +7,7 @@ import { logAction } from '../moderation/log.js'
 import { contactAttendees, notifyAttendees } from './announce.js'
 import { holdMeetup, requireHost, requirePlanned } from './guards.js'
 import { cancelMeetup } from './index.js'
-import { readMeetup, requireProgram } from './read.js'
+import { findMeetup, readMeetup, requireProgram } from './read.js'
 import { takeSeat } from './seats.js'
 
 const WHEN_AND_WHERE = ['startsAt', 'area', 'venueDetail']
@@ -65,8 +65,11 @@ export async function editMeetup(tx, user, id, changes) {
 }
 
 export async function callOffMeetup(tx, user, id) {
-  const meetup = await holdMeetup(tx, user.id, id)
-  const asOperator = user.role === 'operator' && meetup.hostId !== user.id
+  const isOperator = user.role === 'operator'
+  // Blocking an operator doesn't put a meetup out of their reach.
+  const viewerId = isOperator && !(await findMeetup(tx, user.id, id)) ? null : user.id
+  const meetup = await holdMeetup(tx, viewerId, id)
+  const asOperator = isOperator && meetup.hostId !== user.id
   if (!asOperator) requireHost(meetup, user)
   if (meetup.status === 'cancelled') return meetup
   requirePlanned(meetup)
@@ -81,5 +84,5 @@ export async function callOffMeetup(tx, user, id) {
       authorId: meetup.hostId
     })
   }
-  return readMeetup(tx, user.id, id)
+  return readMeetup(tx, viewerId, id)
 }

@@ -200,10 +200,12 @@ describe('a cancellation', () => {
     assert.match(lettersTo(guest)[0].text, /19:30.*中止になりました/)
   })
 
-  it('by an operator is logged, and the host is told too', async () => {
+  it('by an operator, even a blocked one, is logged and told to the host', async () => {
     const { host, stranger, meetup, path } = await gathering()
     assert.equal(outcomeOf(await stranger.post(`${path}/cancel`)), 'forbidden')
-    await (await server.listener({ role: 'operator' })).post(`${path}/cancel`)
+    const operator = await server.listener({ role: 'operator' })
+    await host.put(`/me/blocks/${operator.id}`)
+    await operator.post(`${path}/cancel`)
     assert.deepEqual(await typesOf(host), ['meetup_cancelled'])
     const log = await server.db.rows('SELECT action FROM moderation_actions WHERE target_id = $1', [
       meetup.id

@@ -1,7 +1,7 @@
 import { readPage } from '../http/paging.js'
 import { describeNotifications } from './read.js'
 
-const POST_CAP = 50
+const POST_CAP = 20
 const KEPT_DAYS = 90
 const SWEPT_AT_ONCE = 10_000
 

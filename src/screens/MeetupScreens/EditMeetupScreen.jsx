@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { pickBy } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
@@ -36,7 +37,9 @@ function MeetupEditor({ meetup }) {
   const form = useMeetupForm(meetup)
   const [editMeetup] = useEditMeetupMutation()
 
-  async function save({ safetyAccepted, ...changes }) {
+  // Only what was changed here is sent, so a change made on another device stands.
+  async function save({ safetyAccepted, ...fields }) {
+    const changes = pickBy(fields, (value, name) => value !== meetup[name])
     await editMeetup({ id: meetup.id, ...changes }).unwrap()
     toast(t('meetups.edit.done'))
     navigation.popTo('Meetup', { meetupId: meetup.id })

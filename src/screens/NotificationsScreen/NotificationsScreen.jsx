@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { itemsOf } from '../../store/api/index.js'
@@ -26,7 +26,8 @@ export function NotificationsScreen({ navigation }) {
   const now = useServerNow(60_000)
 
   // A group of posts grows without a word from the server, so each visit counts it again.
-  useEffect(() => navigation.addListener('focus', query.refetch), [navigation, query.refetch])
+  const recount = useEffectEvent(() => query.isUninitialized || query.refetch())
+  useEffect(() => navigation.addListener('focus', () => recount()), [navigation])
 
   const markAllRead = {
     icon: 'check-all',

@@ -6,6 +6,7 @@ import { UNREAD_LIMIT, notificationsApi, patchAfterReads } from './notifications
 export const notificationArrived = notification => dispatch => {
   const isOther = ({ id }) => id !== notification.id
   if (notification.meetupId) dispatch(meetupChanged(notification.meetupId))
+  if (notification.requestId) dispatch(notificationsApi.util.invalidateTags(['Request']))
   return dispatch(
     patchAfterReads({
       getNotifications({ pages }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Card, ListRow, Sheet } from '../../../ui/index.js'
+import { Button, Card, ListRow, Sheet } from '../../../ui/index.js'
 import { SafetyGuidelines } from './SafetyGuidelines.jsx'
 
 export function SafetyCard() {
@@ -20,6 +20,9 @@ export function SafetyCard() {
       />
       <Sheet visible={reading} title={title} onDismiss={() => setReading(false)}>
         <SafetyGuidelines />
+        <Button mode="text" large onPress={() => setReading(false)}>
+          {t('general.done')}
+        </Button>
       </Sheet>
     </Card>
   )
