@@ -21,7 +21,7 @@ export function SafetyCard() {
       <Sheet visible={reading} title={title} onDismiss={() => setReading(false)}>
         <SafetyGuidelines />
         <Button mode="text" large onPress={() => setReading(false)}>
-          {t('general.done')}
+          {t('meetupSafety.understood')}
         </Button>
       </Sheet>
     </Card>
