@@ -73,7 +73,7 @@ test('a block on another device clears the badge and the system’s list', async
   backend.table(`notifications of ${user.id}`).clear()
   user.view += 1
   notifee.cancelDisplayedNotifications.mockClear()
-  await act(async () => backend.emitter.toUser(user.id, 'account:changed'))
+  await act(async () => backend.emitter.toUser(user.id, 'account:changed', { view: user.view }))
   await settle()
   expect(tab()).toHaveAccessibleName('Notifications')
   expect(notifee.cancelDisplayedNotifications).toHaveBeenCalled()
