@@ -222,3 +222,21 @@ test('the menu keeps the screen on, and lets only an operator remove the episode
   await press('More')
   expect(screen.getAllByText(/(Correct|Remove) episode/)).toHaveLength(2)
 })
+
+test('offline, Listen along says that it needs a connection and leaves the posts in place', async () => {
+  post(ben, 'Still readable')
+  const { setConnected } = await open()
+  backend.fail(/./)
+  await setConnected(false)
+  await press('Listen along')
+  expect(await screen.findByText(/That needs a connection/)).toBeOnTheScreen()
+  expect(await screen.findByText('Still readable')).toBeOnTheScreen()
+})
+
+test('a link to a post that has gone opens its room and says so', async () => {
+  const { id } = backend.feed.deletePost(post(ben, 'Oops').id)
+  post(ben, 'Never mind')
+  await open(`?postId=${id}`)
+  expect(await screen.findByText('That post isn’t here any more.')).toBeOnTheScreen()
+  expect(screen.getByText('Never mind')).toBeOnTheScreen()
+})

@@ -1,18 +1,35 @@
+import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useRef } from 'react'
-import { useDispatch } from 'react-redux'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector, useStore } from 'react-redux'
 
 import { pause, tuneIn } from '../../../store/listening/index.js'
-import { jumpTo, openTimeline } from '../../../store/timeline/index.js'
+import { jumpTo, openTimeline, selectTimeline } from '../../../store/timeline/index.js'
+import { useToast } from '../../../ui/index.js'
 import { useTry } from '../../components/useTry.js'
 import { timeOfMoment } from './times.js'
 
 // Holds the timeline open, at the place that the screen's address names.
 export function useOpenTimeline({ params, episode, along }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const store = useStore()
   const dispatch = useDispatch()
+  const toast = useToast()
   const tryTo = useTry()
   const close = useRef(null)
   const { episodeId, postId } = params
   const moment = Number.isFinite(params.moment) ? params.moment : undefined
+  const timelineNow = () => selectTimeline(store.getState(), episodeId)
+
+  async function jump(at) {
+    await tryTo(jumpTo(episodeId, at))
+    // With no connection the room can't start or stop listening along, and stays as it was.
+    const timeline = timelineNow()
+    if (timeline.pagingError && timeline.along !== along) {
+      navigation.replaceParams({ episodeId, ...(timeline.along && { along: true }) })
+    }
+  }
 
   const go = useEffectEvent(() => {
     dispatch(along ? tuneIn(episode, moment) : pause(episodeId))
@@ -22,7 +39,7 @@ export function useOpenTimeline({ params, episode, along }) {
     else if (postId) at = { postId }
     else if (moment !== undefined && episode.startAt) at = { time: timeOfMoment(episode, moment) }
 
-    if (close.current) tryTo(jumpTo(episodeId, at))
+    if (close.current) jump(at)
     else close.current = dispatch(openTimeline(episodeId, at))
   })
 
@@ -31,6 +48,15 @@ export function useOpenTimeline({ params, episode, along }) {
   useEffect(() => {
     if (!waitsForEpisode) go()
   }, [params, along, waitsForEpisode])
+
+  const isReady = useSelector(state => selectTimeline(state, episodeId).status === 'ready')
+  const sayIfPostIsGone = useEffectEvent(() => {
+    const { paging, target } = timelineNow()
+    if (postId && !paging && !target?.postId) toast(t('post.gone'))
+  })
+  useEffect(() => {
+    if (isReady) sayIfPostIsGone()
+  }, [isReady])
 
   useEffect(
     () => () => {

@@ -19,15 +19,15 @@ export const DialDrawing = memo(function DialDrawing({ cells, first, pitch, labe
       style={{ position: 'absolute', left: first * pitch }}
     >
       {cells.map((cell, at) => (
-        <Cell key={cell.index} cell={cell} x={at * pitch} width={width} />
+        <Cell key={cell.index} {...cell} x={at * pitch} width={width} />
       ))}
       <Path d={ticks} stroke={DIAL.ink} />
     </Svg>
   )
 })
 
-function Cell({ cell, x, width }) {
-  if (cell.kind === 'fold') {
+const Cell = memo(function Cell({ kind, index, intensity, x, width }) {
+  if (kind === 'fold') {
     const stroke = shift => `M${x + width / 2 + shift} ${CELL_TOP + 9}l-5 ${CELL_HEIGHT - 18}`
     return (
       <Path
@@ -38,7 +38,7 @@ function Cell({ cell, x, width }) {
       />
     )
   }
-  if (cell.kind === 'ahead') {
+  if (kind === 'ahead') {
     return (
       <Rect
         x={x + 0.5}
@@ -54,15 +54,15 @@ function Cell({ cell, x, width }) {
   }
   return (
     <Rect
-      testID={`heat ${cell.index}`}
+      testID={`heat ${index}`}
       x={x}
       y={CELL_TOP}
       width={width}
       height={CELL_HEIGHT}
       rx={4}
-      fill={heatColor(cell.intensity)}
+      fill={heatColor(intensity)}
       stroke={DIAL.outline}
-      strokeOpacity={cell.intensity < 0.12 ? 0.35 : 0}
+      strokeOpacity={intensity < 0.12 ? 0.35 : 0}
     />
   )
-}
+})

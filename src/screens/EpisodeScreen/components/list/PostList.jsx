@@ -154,7 +154,7 @@ export function PostList({ ref, episodeId, timeline }) {
         onEndReachedThreshold={1.5}
         onLoad={onLoad}
         onScroll={onScroll}
-        scrollEventThrottle={16}
+        scrollEventThrottle={1}
         onScrollBeginDrag={hand.press}
         onScrollEndDrag={hand.lift}
         onLayout={keepAtEnd}

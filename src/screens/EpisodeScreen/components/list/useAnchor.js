@@ -25,8 +25,8 @@ export function useAnchor(list, rows) {
       const { row, top, offset } = anchor.current ?? {}
       const moved = row && topOfRow(list.current, rows.indexOf(row)) - top
       if (!moved) return
-      anchor.current = { row, top: top + moved, offset: offset + moved }
-      list.current.scrollToOffset({ offset: offset + moved, animated: false })
+      anchor.current = { row, top: top + moved, offset: Math.max(0, offset + moved) }
+      list.current.scrollToOffset({ offset: anchor.current.offset, animated: false })
     }
   }
 }

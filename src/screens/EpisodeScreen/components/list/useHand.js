@@ -31,7 +31,8 @@ export function useHand(onChange) {
         onTouchEnd: lift,
         onTouchCancel: lift,
         onPointerDown: forMouse(press),
-        onPointerUp: forMouse(lift),
+        // This one comes even if the row that was touched has gone.
+        onPointerUp: lift,
         onPointerLeave: forMouse(lift),
         onPointerMove: stir,
         onWheel: stir
