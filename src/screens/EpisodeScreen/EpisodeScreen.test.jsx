@@ -234,7 +234,8 @@ test('offline, Listen along says that it needs a connection and leaves the posts
 })
 
 test('a link to a post that has gone opens its room and says so', async () => {
-  const { id } = backend.feed.deletePost(post(ben, 'Oops').id)
+  const { id } = post(ben, 'Oops')
+  backend.feed.deletePost(id)
   post(ben, 'Never mind')
   await open(`?postId=${id}`)
   expect(await screen.findByText('That post isn’t here any more.')).toBeOnTheScreen()
