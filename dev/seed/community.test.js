@@ -27,6 +27,10 @@ describe('the sample community', () => {
     for (const path of ['/moderation/reports', '/moderation/requests']) {
       assert.equal((await read('night_desk', path)).items.length, 2, path)
     }
+    const told = (await read('nightbaker', '/notifications')).items.map(item => item.type)
+    for (const type of ['reply', 'reaction', 'meetup_cancelled', 'request_approved']) {
+      assert.ok(told.includes(type), type)
+    }
     assert.deepEqual(await miscounts(server.db), [])
   })
 

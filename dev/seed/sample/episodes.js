@@ -57,7 +57,7 @@ export async function ensureOnAir(db) {
          SELECT FROM episodes WHERE program_id = programs.id AND air_date = $2)`,
       [sample.name, airDate]
     )
-    if (!free || (await audienceFor(db, sample.language)).length === 0) continue
+    if (!free || (await audienceFor(db, sample.language)).length < 2) continue
 
     const fields = { airDate, title: '', startTime, durationMinutes: LIVE_MINUTES }
     const episodeId = await air(db, { ...sample, ...free }, fields, 240)

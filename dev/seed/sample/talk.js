@@ -27,7 +27,7 @@ function script(lines, count, length, random) {
   const chatter = range(between).map(turn => ({
     moment: Math.floor(((turn + random()) / between) * length),
     emoji: inTurn(EMOJI_KEYS, Math.floor(random() ** 2 * EMOJI_KEYS.length)),
-    appeal: random() ** 2 * (0.35 + 0.25 * Math.sin(turn / 9)),
+    appeal: (0.2 + random()) * (0.3 + 0.24 * Math.sin(turn / 8)),
     text: inTurn(lines.chatter, turn),
     ...(turn % 11 === 4 && { text: inTurn(lines.replies, turn), isReply: true }),
     ...(turn % 41 === 19 && { text: inTurn(lines.later, turn), listenedLater: true })
@@ -50,7 +50,9 @@ export function composeTalk(episode, { language, count, people }) {
     .map(line => ({ ...line, id: randomUUID() }))
 
   return sortBy(said, [timeOf]).map(({ emoji, appeal, isReply, options, ...line }, place, all) => {
-    const author = people[Math.floor(random() ** 1.5 * people.length)]
+    // The first of the people is a sample login, who gets the replies and is left a vote to cast.
+    const author =
+      people[all[place + 1]?.isReply ? 0 : 1 + Math.floor(random() * (people.length - 1))]
     const reactionsOf = (emojiKey, share) =>
       some(share).map(({ id }) => ({
         userId: id,
@@ -64,7 +66,6 @@ export function composeTalk(episode, { language, count, people }) {
       replyToId: isReply ? all[place - 1].id : null,
       reactions: EMOJI_KEYS.flatMap(key => reactionsOf(key, key === emoji ? appeal : appeal / 10)),
       options,
-      // The first of the people is a sample login, who is left a vote to cast.
       votes:
         options &&
         people.slice(1).map(({ id }) => ({
