@@ -14,8 +14,8 @@ const TEST_SETTINGS = {
 
 // The real server on loopback, with a database of its own. What it mails, texts or pushes lands in
 // `outbox`. Jobs wait for `runJobs()`, unless the test calls `app.jobs.start()`.
-export async function startServer({ settings, ...senders } = {}) {
-  const { databaseUrl, drop } = await createDatabase()
+export async function startServer({ settings, database, ...senders } = {}) {
+  const { databaseUrl, drop } = database ?? (await createDatabase())
   const outbox = []
   const sender = channel => ({ send: async message => void outbox.push({ channel, ...message }) })
 
