@@ -8,13 +8,19 @@ const read = path => readFileSync(inProject(path), 'utf8')
 const manifest = read('android/app/src/main/AndroidManifest.xml')
 const gradle = read('android/app/build.gradle')
 const plist = read('ios/Dialglow/Info.plist')
-const appDelegate = read('ios/Dialglow/AppDelegate.swift')
+const sceneDelegate = read('ios/Dialglow/SceneDelegate.swift')
+const xcodeProject = read('ios/Dialglow.xcodeproj/project.pbxproj')
 
 describe('the phone projects', () => {
   it('start the component that the entry points register', () => {
     const name = `"${JSON.parse(read('app.json')).name}"`
     assert.ok(read('android/app/src/main/java/app/dialglow/MainActivity.kt').includes(name))
-    assert.ok(appDelegate.includes(`withModuleName: ${name}`))
+    assert.ok(sceneDelegate.includes(`withModuleName: ${name}`))
+  })
+
+  it('start in a scene, without which iOS 27 stops an app at launch', () => {
+    assert.match(plist, /UISceneDelegateClassName<\/key>\s*<string>[^<]+\.SceneDelegate</)
+    assert.match(xcodeProject, /SceneDelegate\.swift in Sources \*\/,/)
   })
 
   it('ask for the network and notifications, and nothing else', () => {
@@ -26,7 +32,8 @@ describe('the phone projects', () => {
   it('open dialglow:// links', () => {
     assert.match(manifest, /android:scheme="dialglow"/)
     assert.match(plist, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>dialglow</)
-    assert.match(appDelegate, /RCTLinkingManager\.application/)
+    assert.match(sceneDelegate, /RCTLinkingManager\.application/)
+    assert.match(sceneDelegate, /launchOptions\[\.url\] =/)
   })
 
   it('keep the session out of backups', () => {
@@ -39,7 +46,6 @@ describe('the phone projects', () => {
   })
 
   it('carry every font', () => {
-    const xcodeProject = read('ios/Dialglow.xcodeproj/project.pbxproj')
     for (const font of readdirSync(inProject('assets/fonts'))) {
       assert.ok(plist.includes(`<string>${font}</string>`), font)
       assert.ok(xcodeProject.includes(`${font} in Resources`), font)
