@@ -4,6 +4,7 @@ import { tzOffset } from '@date-fns/tz'
 import { z } from 'zod'
 
 import { problem } from './problems.js'
+import { engineZone } from './zones.js'
 
 const MINUTE = 60_000
 const DAY_MINUTES = 24 * 60
@@ -15,7 +16,7 @@ const twoDigits = number => String(number).padStart(2, '0')
 const minutesOf = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
 const timeOf = minutes => `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`
 const offsetAt = (milliseconds, timeZone) =>
-  Math.round(tzOffset(timeZone, new Date(milliseconds)) * MINUTE)
+  Math.round(tzOffset(engineZone(timeZone), new Date(milliseconds)) * MINUTE)
 
 export const addDays = (date, days) => isoOf(Date.parse(date) + days * DAY).slice(0, 10)
 
@@ -65,18 +66,6 @@ export function secondsAired(episode, now) {
   return Math.min(seconds, episode.durationMinutes * 60)
 }
 
-function knownZone(name) {
-  // Engines also take a bare offset, which knows nothing of daylight saving.
-  if (!/^[a-z][\w/+-]{0,63}$/i.test(name)) return undefined
-  try {
-    const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone
-    // Take the engine's capitals, but not its older name for the place.
-    return known.toLowerCase() === name.toLowerCase() ? known : name
-  } catch {
-    return undefined
-  }
-}
-
 const respell = (pattern, separator) => text => {
   const typed = text.normalize('NFKC').trim()
   return typed.match(pattern)?.slice(1).map(twoDigits).join(separator) ?? typed
@@ -88,12 +77,6 @@ const isCalendarDate = date =>
 const badDate = problem('bad_date', 'Use a real date, written as YYYY-MM-DD.')
 const badTime = problem('bad_time', 'Use a time from 00:00 to 29:59.')
 const required = problem('required', 'Must not be empty.')
-
-export const timeZoneField = z
-  .string()
-  .overwrite(name => knownZone(name.trim()) ?? '')
-  .refine(Boolean, problem('bad_time_zone', 'Use an IANA time zone, such as Asia/Tokyo.'))
-  .describe('An IANA time zone')
 
 export const dateField = z
   .string()

@@ -10,12 +10,12 @@ import {
   isOnAir,
   secondsAired,
   startTimeField,
-  timeZoneField,
   toClockTime,
   toLateNight,
   wallClock,
   zonedInstant
 } from './clock.js'
+import { timeZoneField } from './zones.js'
 
 const SEEDED = { seed: 2500, numRuns: 400 }
 const MINUTE = 60_000
@@ -108,4 +108,16 @@ test('a date, time or zone that does not exist is refused with its reason', () =
     for (const input of inputs)
       assert.equal(field.safeParse(input).error.issues[0].params.rule, rule)
   }
+})
+
+test('a zone chosen on another device works on a phone that lacks its name', t => {
+  const { DateTimeFormat } = Intl
+  t.mock.method(Intl, 'DateTimeFormat', function (locale, options) {
+    if (/Kyiv|Kat.?mandu/i.test(options.timeZone)) throw new RangeError('Incorrect timeZone')
+    return new DateTimeFormat(locale, options)
+  })
+
+  assert.equal(wallClock('2026-07-01T12:00:00Z', 'Europe/Kyiv').time, '15:00')
+  assert.equal(timeZoneField.parse('europe/kyiv'), 'Europe/Kyiv')
+  assert.equal(wallClock('2026-07-01T12:00:00Z', 'Asia/Katmandu').time, '17:45')
 })

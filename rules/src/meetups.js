@@ -1,9 +1,9 @@
 import { z } from 'zod'
 
 import { exactPlaceIn } from './areas.js'
-import { timeZoneField } from './clock.js'
 import { problem } from './problems.js'
 import { textField } from './text.js'
+import { timeZoneField } from './zones.js'
 
 export const MEETUP_TITLE_MAX = 60
 export const AREA_MAX = 60

@@ -1,10 +1,10 @@
 import { z } from 'zod'
 
-import { timeZoneField } from './clock.js'
 import { nameKey } from './names.js'
 import { problem } from './problems.js'
 import { slotInput } from './slots.js'
 import { textField } from './text.js'
+import { timeZoneField } from './zones.js'
 
 export const GENRES = [
   'comedy',

@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz'
+import { engineZone } from '@dialglow/rules/zones'
 import { format } from 'date-fns/format'
 import { enGB } from 'date-fns/locale/en-GB'
 import { ja } from 'date-fns/locale/ja'
@@ -49,7 +50,7 @@ const twoDigits = number => String(number).padStart(2, '0')
 // A day without a time, such as an air date, reads the same in every zone.
 function toDate(value, zone) {
   if (/^\d{4}-\d\d-\d\d$/.test(value)) return parseISO(value)
-  return zone ? new TZDate(new Date(value), zone) : new Date(value)
+  return zone ? new TZDate(new Date(value), engineZone(zone)) : new Date(value)
 }
 
 function moment(seconds) {

@@ -1,5 +1,7 @@
 // What is mailed or texted about a meetup. It can't be taken back, so it never holds the venue.
 
+import { engineZone } from '@dialglow/rules/zones'
+
 import { contactUser } from '../accounts/contact.js'
 
 const WORDING = {
@@ -27,7 +29,7 @@ const WORDING = {
 
 const formatStart = (language, { startsAt, timeZone }) =>
   new Date(startsAt).toLocaleString(language, {
-    timeZone,
+    timeZone: engineZone(timeZone),
     weekday: 'short',
     month: 'long',
     day: 'numeric',

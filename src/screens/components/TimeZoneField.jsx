@@ -1,5 +1,5 @@
-import { timeZoneField } from '@dialglow/rules/clock'
 import { looseKey } from '@dialglow/rules/names'
+import { timeZoneField } from '@dialglow/rules/zones'
 import { uniq } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
