@@ -142,13 +142,21 @@ describe('the frame', () => {
     const [{ url }] = share.mock.lastCall
     expect(url).toBe(`https://dialglow.test/app/${programPath}`)
 
-    for (const place of ['programs/%E3%81', 'moderator']) {
+    for (const place of ['programs/%E3%81', 'meetups/..%2Fme', 'moderator']) {
       await followLink(`dialglow://${place}`)
       await press('Go to Home')
       expect(await selectedTab('Home')).toBeVisible()
     }
+    expect(world.backend.calls.filter(({ path }) => path.includes('..'))).toEqual([])
+
+    // A sheet is the stack's own modal, and goes when a link opens a screen over it.
+    await followLink(`dialglow://users/${world.listener.user.id}`)
+    expect(await heading(world.listener.user.handle)).toBeVisible()
+    expect(screen.queryByTestId('modal')).toBeNull()
     await followLink(url)
     expect(await heading('Episodes')).toBeVisible()
+    await press('Back')
+    expect(await selectedTab('Home')).toBeVisible()
   })
 
   test('Android’s Back asks before a form is lost, and closes the question first', async () => {

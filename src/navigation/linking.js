@@ -12,8 +12,13 @@ const ROOT = new RegExp(`^(${SCHEME}|https?://[^/]+)?/*(${BASE}(/+|$|(?=\\?)))?`
 // What 'dialglow://episodes/1', 'https://host/app/episodes/1' and '/app/episodes/1' share.
 export const placeOf = address => address.replace(ROOT, '').replace(/#.*/, '')
 
+// An id goes on into the path of a request, where an escaped slash or dot would lead elsewhere.
+const withPlainIds = path => path.replace(/:\w+Id\b/g, '$&([\\w-]+)')
+
 const screensOf = routes =>
-  Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]))
+  Object.fromEntries(
+    routes.map(({ name, path, parse }) => [name, { path: withPlainIds(path), parse }])
+  )
 
 // A mangled address is one that leads nowhere.
 const stateOf = (place, config) => attempt(() => getStateFromPath(`/${BASE}/${place}`, config))[1]

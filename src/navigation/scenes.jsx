@@ -1,13 +1,14 @@
 import {
+  CommonActions,
   useFocusEffect,
   useIsFocused,
   useNavigation,
   useNavigationState,
   useRoute
 } from '@react-navigation/native'
-import { useCallback } from 'react'
+import { useCallback, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 
 import { Sheet, useOverlays } from '../ui/index.js'
 
@@ -31,12 +32,34 @@ export function Scene({ sheetNames, children }) {
   )
 }
 
+// On a phone the stack has already put this screen in a modal, and iOS can't present a second one
+// while it presents the first.
+const STACK_GIVES_MODAL = Platform.OS !== 'web'
+
+const withoutRoute = key => state => {
+  const routes = state.routes.filter(route => route.key !== key)
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 })
+}
+
 export function SheetScene({ nameKey, children }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { key } = useRoute()
   const focused = useIsFocused()
+
+  // A link or a notification can open a screen over a sheet. iOS would put it under the modal.
+  const covered = useNavigationState(({ routes }) => routes.at(-2)?.key === key)
+  useEffect(() => {
+    if (covered && STACK_GIVES_MODAL) navigation.dispatch(withoutRoute(key))
+  }, [covered, navigation, key])
+
   return (
-    <Sheet visible={focused} label={t(nameKey)} onDismiss={() => navigation.goBack()}>
+    <Sheet
+      visible={focused}
+      inPlace={STACK_GIVES_MODAL}
+      label={t(nameKey)}
+      onDismiss={() => navigation.goBack()}
+    >
       {children}
     </Sheet>
   )

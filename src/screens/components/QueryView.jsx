@@ -44,8 +44,13 @@ export function QueryView({
   )
 }
 
+// It often lies in a list, whose pull to refresh an idle bounce would take on iOS.
 const Centred = ({ children }) => (
-  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grows}>
+  <ScrollView
+    alwaysBounceVertical={false}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={styles.grows}
+  >
     {children}
   </ScrollView>
 )

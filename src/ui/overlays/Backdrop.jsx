@@ -4,12 +4,30 @@ import { Modal, Pressable, View } from 'react-native'
 import { useStyles } from '../../styles/index.js'
 
 // Dims the screen behind its children and keeps the focus on them. Back, Escape or a tap outside
-// dismisses it.
-export function Backdrop({ visible = true, label, onDismiss, onClosed, style, children }) {
+// dismisses it. With `inPlace` it is already in a layer of its own, and needs no modal.
+export function Backdrop({ visible = true, inPlace, label, onDismiss, onClosed, style, children }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
 
-  return (
+  const layers = (
+    <>
+      <View style={[styles.stage, style]} onAccessibilityEscape={onDismiss}>
+        {children}
+      </View>
+      <Pressable
+        role="button"
+        aria-label={t('general.dismissOverlay')}
+        onPress={onDismiss}
+        style={styles.shade}
+      />
+    </>
+  )
+
+  return inPlace ? (
+    <View accessibilityViewIsModal style={styles.fill}>
+      {layers}
+    </View>
+  ) : (
     <Modal
       transparent
       statusBarTranslucent
@@ -20,20 +38,13 @@ export function Backdrop({ visible = true, label, onDismiss, onClosed, style, ch
       onRequestClose={onDismiss}
       onDismiss={onClosed}
     >
-      <View style={[styles.stage, style]} onAccessibilityEscape={onDismiss}>
-        {children}
-      </View>
-      <Pressable
-        role="button"
-        aria-label={t('general.dismissOverlay')}
-        onPress={onDismiss}
-        style={styles.shade}
-      />
+      {layers}
     </Modal>
   )
 }
 
 const makeStyles = ({ colors }) => ({
+  fill: { flex: 1 },
   stage: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
   shade: { position: 'absolute', inset: 0, cursor: 'auto', backgroundColor: colors.backdrop }
 })

@@ -33,37 +33,40 @@ export function Toast({ text, action, onDismiss }) {
   }
 
   return (
-    <View style={[styles.stage, !action && styles.untouchable, { bottom: insets.bottom + LIFT }]}>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View role="alert" style={styles.toast}>
-          <Text variant="bodyMedium" style={styles.text}>
-            {text}
-          </Text>
-          {action && (
-            <Touchable onPress={act} style={styles.action}>
-              <Text variant="labelLarge" style={styles.actionLabel}>
-                {action.label}
-              </Text>
-            </Touchable>
-          )}
-          {action && (
-            <IconButton
-              icon="close"
-              size={20}
-              label={t('general.hideToast')}
-              color={colors.inverseOnSurface}
-              onPress={onDismiss}
-            />
-          )}
-        </View>
-      </KeyboardStickyView>
-    </View>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[
+        styles.stage,
+        { bottom: insets.bottom + LIFT, pointerEvents: action ? 'auto' : 'none' }
+      ]}
+    >
+      <View role="alert" style={styles.toast}>
+        <Text variant="bodyMedium" style={styles.text}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable onPress={act} style={styles.action}>
+            <Text variant="labelLarge" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+        {action && (
+          <IconButton
+            icon="close"
+            size={20}
+            label={t('general.hideToast')}
+            color={colors.inverseOnSurface}
+            onPress={onDismiss}
+          />
+        )}
+      </View>
+    </KeyboardStickyView>
   )
 }
 
 const makeStyles = ({ colors, column, radius, space }) => ({
   stage: { ...column, position: 'absolute', maxWidth: 480, paddingHorizontal: space * 2 },
-  untouchable: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
