@@ -39,8 +39,33 @@ test('a post appears at its moment and not before, and seeking back hides it', a
   await ann.press(seekBy, -15)
   expect(ann.texts()).toEqual(['Earlier'])
 
-  await ann.dispatch(jumpTo(world.episode.id))
+  await ann.press(jumpTo)
   expect(ann.texts()).toEqual(['Earlier', 'The joke', 'After the show'])
+})
+
+test('starting to listen along with no connection hides later posts at once', async () => {
+  world.say('Opening', { moment: 0 })
+  world.say('The ending', { moment: 7000 })
+  const ann = await world.enterRoom()
+  const revive = world.killServer()
+  ann.dispatch(tuneIn(world.episode))
+  ann.dispatch(jumpTo(world.episode.id, { along: true }))
+  expect(ann.texts()).toEqual([])
+  await pass(5000)
+  revive()
+  await pass()
+  expect(ann.texts()).toEqual(['Opening'])
+})
+
+test('going back from listening along to the same timeline shows every post again', async () => {
+  world.say('The ending', { moment: 7000 })
+  const ann = await world.enterRoom()
+  ann.dispatch(tuneIn(world.episode))
+  const goBack = await ann.open({ along: true })
+  expect(ann.texts()).toEqual([])
+  goBack()
+  await pass()
+  expect(ann.texts()).toEqual(['The ending'])
 })
 
 test('a quote of a later post stays hidden until that post is due', async () => {

@@ -12,6 +12,7 @@ const POSTS_KEPT = 50
 const keyOf = episodeId => `timeline(${episodeId})`
 
 const copySchema = z.object({
+  view: z.number(),
   hasOlder: z.boolean(),
   items: z.array(
     z.looseObject({
@@ -30,7 +31,7 @@ export const copyTimeline = episodeId => (dispatch, getState) => {
   if (!isLatest || view !== selectView(getState())) return
   const items = list.slice(-POSTS_KEPT).map(({ id }) => postOf(entries.get(id)))
   const hasOlder = list.length > POSTS_KEPT || stretch.from !== -Infinity
-  dispatch(keepCopy(keyOf(episodeId), { items, hasOlder }))
+  dispatch(keepCopy(keyOf(episodeId), { items, hasOlder, view }))
 }
 
 export const readTimelineCopy = episodeId => dispatch => {

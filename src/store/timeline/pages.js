@@ -1,9 +1,9 @@
 import { nanoid } from '@reduxjs/toolkit'
 
 import { selectMoment } from '../listening/selectors.js'
-import { selectView } from '../session/index.js'
 import {
   catchUpWanted,
+  orderSwitched,
   pageAsked,
   pageFailed,
   pageLoaded,
@@ -23,10 +23,9 @@ const isLatest = at => !at?.postId && !at?.time && !at?.along
 
 // Keeps the episode's timeline in step with the server until the returned function is called.
 export const openTimeline = (episodeId, at) => (dispatch, getState) => {
-  const held = selectRoom(getState(), episodeId).visit
+  const { visit: held, stretch } = selectRoom(getState(), episodeId)
   const visit = held ?? nanoid()
-  const kept = !held && isLatest(at) && dispatch(readTimelineCopy(episodeId))
-  const copy = kept && { ...kept, view: selectView(getState()) }
+  const copy = isLatest(at) && dispatch(readTimelineCopy(episodeId))
   dispatch(timelineOpened({ episodeId, visit, at, copy }))
   if (held) dispatch(jumpTo(episodeId, at))
 
@@ -34,6 +33,11 @@ export const openTimeline = (episodeId, at) => (dispatch, getState) => {
     if (selectRoom(getState(), episodeId).visit !== visit) return
     dispatch(copyTimeline(episodeId))
     dispatch(timelineClosed({ episodeId }))
+    // A screen of the same episode lay under this one, and gets its own order back.
+    const left = selectRoom(getState(), episodeId)
+    if (held && left.visit && left.stretch.along !== stretch.along) {
+      dispatch(jumpTo(episodeId, { along: stretch.along }))
+    }
   }
 }
 
@@ -54,7 +58,7 @@ const loadPage =
     }
     dispatch(pageLoaded({ episodeId, paging, page, bounds: bounds(page, query) }))
     if (kind === 'jump') dispatch(copyTimeline(episodeId))
-    return { postId: page.anchorId ?? null }
+    return {}
   }
 
 const readAt = (state, episodeId, at) =>
@@ -62,11 +66,19 @@ const readAt = (state, episodeId, at) =>
 
 export const jumpTo = (episodeId, at) => async (dispatch, getState) => {
   const room = selectRoom(getState(), episodeId)
+  // Listening along begins by emptying the room, so that a slow line shows no spoiler meanwhile.
+  if (room.stretch.along !== Boolean(at?.along)) {
+    dispatch(copyTimeline(episodeId))
+    const copy = isLatest(at) && dispatch(readTimelineCopy(episodeId))
+    dispatch(orderSwitched({ episodeId, at, copy }))
+    return {}
+  }
+
   const postId = at?.postId ?? null
   const isLoaded = isLatest(at) ? isAtEnd(room) : room.list.some(post => post.id === postId)
   if (room.status === 'ready' && !room.stretch.along && isLoaded) {
     dispatch(postTargeted({ episodeId, postId }))
-    return { postId }
+    return {}
   }
   return dispatch(loadPage(episodeId, readAt(getState(), episodeId, at), { kind: 'jump' }))
 }

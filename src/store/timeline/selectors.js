@@ -2,6 +2,7 @@ import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 
 import { isMuted } from '../../tools/mutedWords.js'
+import { selectLinkId } from '../runtime/index.js'
 import { selectUserId } from '../session/sessionSlice.js'
 import { selectMutedWords } from '../settings/index.js'
 import { bodyOf, postOf } from './changes.js'
@@ -66,9 +67,8 @@ export function selectPost(state, episodeId, postId) {
 
 export const selectUnseenCount = fromRoom(room => room.unseen)
 
-export const selectListeners = fromRoom(room =>
-  room.liveOn === null ? null : (room.stats?.listeners ?? null)
-)
+export const selectListeners = (state, episodeId) =>
+  selectLinkId(state) === null ? null : (selectRoom(state, episodeId).stats?.listeners ?? null)
 
 export const selectPlaceTime = fromRoom(
   room => (bodyOf(room.entries.get(room.placeId)) ?? room.list.at(-1))?.createdAt

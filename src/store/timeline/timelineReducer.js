@@ -22,6 +22,9 @@ const ROOM_REDUCERS = {
     nudges
   }),
 
+  [actions.orderSwitched]: ({ visit, watchers, nudges, stats }, { at, copy }) =>
+    nudged({ ...openedRoom({ visit, at, copy }), watchers, nudges, stats }),
+
   [actions.placeChanged]: (room, { postId = null }) =>
     postId === room.placeId
       ? room
