@@ -74,6 +74,7 @@ forBothApis(world => {
     assert.equal((await read({ aroundPost: posts[2].id })).body.anchorId, posts[2].id)
     assert.equal((await read({ around: '2020-01-01T00:00:00.000Z' })).body.anchorId, posts[0].id)
     assert.equal((await read({ aroundPost: randomUUID() })).status, 404)
+    assert.equal((await read({ aroundPost: 'abc' })).status, 400)
 
     const ahead = await read({ fromMoment: 20 })
     assert.deepEqual(texts(ahead), ['20', '30'])

@@ -93,8 +93,8 @@ export const reloadRoom = episodeId => async (dispatch, getState) => {
     return load(readAgainUpTo(room.list.at(-1)))
   }
   const result = await load(readAt(getState(), episodeId, inPlace ? room.stretch : at))
-  // A link to a post that has gone still opens its room.
-  return result.error?.status === 404 && at?.postId ? load(readAround()) : result
+  // A link that is cut short, or whose post has gone, still opens its room.
+  return at?.postId && [400, 404].includes(result.error?.status) ? load(readAround()) : result
 }
 
 const extendRoom = (kind, read, isWanted, inPlace) => episodeId => async (dispatch, getState) => {

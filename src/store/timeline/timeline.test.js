@@ -96,7 +96,8 @@ test('a link to a post that has gone opens the room, and a removed episode says 
   const [gone] = world.sayMany(2)
   world.backend.feed.deletePost(gone.id)
   const ann = await world.enterRoom({ postId: gone.id })
-  expect(ann.texts()).toEqual(['1'])
+  const cutShort = await world.enterRoom({ postId: gone.id.slice(0, 9) })
+  expect([ann.texts(), cutShort.texts()]).toEqual([['1'], ['1']])
 
   world.episode.status = 'removed'
   world.backend.emitter.toRoom(world.episode.id, 'episode:update', { items: [world.episode] })

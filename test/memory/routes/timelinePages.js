@@ -1,11 +1,13 @@
 import { pageCursor } from '@dialglow/rules/posts'
 import { partition, sortBy } from 'es-toolkit'
+import { z } from 'zod'
 
-import { Refusal, found } from '../refusals.js'
+import { Refusal, found, parse } from '../refusals.js'
 
 // The three ways to read an episode's posts.
 
 export function pageInOrder(posts, { before, after, around, aroundPost, limit }) {
+  parse(z.guid().optional(), aroundPost)
   let anchor
   if (aroundPost) anchor = found(posts.find(post => post.id === aroundPost))
   if (around) anchor = posts.find(post => post.createdAt >= around) ?? posts.at(-1)
