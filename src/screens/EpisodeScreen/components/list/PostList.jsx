@@ -29,6 +29,7 @@ import { useTabOrder } from './useTabOrder.js'
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true }
 const LONGEST_GLIDE = 3
+const HELD_BACK = 20
 
 const keyOf = row => (row.draftId ? `draft ${row.draftId}` : row)
 const typeOf = row => (row.draftId ? 'draft' : 'post')
@@ -48,14 +49,7 @@ export function PostList({ ref, episodeId, timeline }) {
   const place = useRef(undefined)
   const [isLaidOut, onLoad] = useReducer(() => true, false)
 
-  const reportPlace = useLatestCallback(() => {
-    if (!isLaidOut) return
-    const isMoving = following.isFollowing && !hand.isDown()
-    const postId = isMoving ? null : (paced.rows[indexBeingRead(list.current)] ?? null)
-    if (postId !== place.current) dispatch(placeChanged({ episodeId, postId }))
-    place.current = postId
-  })
-  const hand = useHand(reportPlace)
+  const hand = useHand()
   const screenReaderIsOn = useScreenReaderIsOn()
   const [announcement, noteArrivals] = useArrivals()
   const following = useFollowing({
@@ -77,7 +71,17 @@ export function PostList({ ref, episodeId, timeline }) {
       noteArrivals(added)
     }
   })
-  useEffect(reportPlace, [reportPlace, isFollowing, isLaidOut])
+
+  // The store drops old posts as new ones come, but none near the place that it is told of.
+  const reportPlace = useLatestCallback(() => {
+    if (!isLaidOut) return
+    const isHeldBack = paced.waiting >= HELD_BACK && hand.staysForMs() > 0
+    const postId =
+      isFollowing && !isHeldBack ? null : (paced.rows[indexBeingRead(list.current)] ?? null)
+    if (postId !== place.current) dispatch(placeChanged({ episodeId, postId }))
+    place.current = postId
+  })
+  useEffect(reportPlace, [reportPlace, isFollowing, isLaidOut, paced.waiting])
 
   const showLatest = useLatestCallback(() => {
     if (hasNewer) return

@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native'
-import { noop, range } from 'es-toolkit'
+import { range } from 'es-toolkit'
 
 import { useHand } from './useHand.js'
 import { usePacedRows } from './usePacedRows.js'
@@ -17,7 +17,7 @@ function followRoom() {
   let count = 1
   const { result, rerender } = renderHook(
     ids => {
-      const hand = useHand(noop)
+      const hand = useHand()
       const [announcement, onStep] = useArrivals()
       const { rows } = usePacedRows({ ids, draftIds: NO_DRAFTS, isFollowing: true, hand, onStep })
       return { hand, announcement, lastRow: rows.at(-1) }

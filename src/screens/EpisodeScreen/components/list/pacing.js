@@ -23,7 +23,7 @@ export const stretchOf = (ids, from = 0, to = ids.length) => ({
 export function keepStretch(stretch, ids) {
   const shown = new Set(stretch.rows)
   const to = ids.findLastIndex(id => shown.has(id)) + 1
-  if (to === 0) return stretchOf(ids)
+  if (to === 0) return stretchOf(ids, Math.max(0, ids.length - ROWS_KEPT))
 
   const from = stretch.from === 0 ? 0 : ids.findIndex(id => shown.has(id))
   const kept = stretchOf(ids, from, to)

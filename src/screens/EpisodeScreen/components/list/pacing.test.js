@@ -28,6 +28,10 @@ test('a flood slides the list that follows it, and takes nothing from one that i
   expect(step(flooded, false).rows).toEqual(range(110))
 })
 
+test('a burst that outruns every row on show lands on the newest posts', () => {
+  expect(keepStretch(stretchOf(range(50)), range(100, 300)).rows).toEqual(range(250, 300))
+})
+
 test('the list holds longer after more posts, but never keeps one back for three seconds', () => {
   expect([1, 2, 500].map(holdAfter)).toEqual([700, 1400, 2500])
 })

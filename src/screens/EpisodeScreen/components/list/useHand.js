@@ -4,7 +4,7 @@ import { useState } from 'react'
 const LINGER_MS = 1000
 
 // Knows whether a finger, or a mouse, is at the list. `handlers` go on a view around it.
-export function useHand(onChange) {
+export function useHand() {
   const [hand] = useState(() => {
     let isDown = false
     let stirredAt = -Infinity
@@ -16,7 +16,6 @@ export function useHand(onChange) {
       if (down === isDown) return
       isDown = down
       stir()
-      onChange()
     }
     const [press, lift] = [setDown(true), setDown(false)]
     const forMouse = handle => event => event.nativeEvent.pointerType === 'mouse' && handle()

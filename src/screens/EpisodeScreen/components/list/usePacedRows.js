@@ -42,6 +42,7 @@ export function usePacedRows({ ids, draftIds, isFollowing, hand, onStep }) {
 
   return {
     rows: stretch.rows,
+    waiting: stretch.ids.length - stretch.to,
     hasEarlier: stretch.from > 0,
     showEarlier: () => setStretch(stretchOf(stretch.ids, 0, stretch.to)),
     // What the listener asked for doesn't wait its turn.

@@ -1,5 +1,5 @@
 import { EMOJI, EMOJI_KEYS } from '@dialglow/rules/posts'
-import { memo, useState } from 'react'
+import { memo, startTransition, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Text, View } from 'react-native'
 import Animated from 'react-native-reanimated'
@@ -12,7 +12,7 @@ import { useRoom } from '../RoomContext.js'
 
 const scaled = scale => ({ transform: [{ scale }] })
 const POP = {
-  animationName: { from: scaled(0.7), '45%': scaled(1.5), to: scaled(1) },
+  animationName: { from: scaled(1), '45%': scaled(1.5), to: scaled(1) },
   animationDuration: 280
 }
 
@@ -25,7 +25,8 @@ export function Reactions({ post }) {
   const [tapped, setTapped] = useState(null)
 
   const onPress = useLatestCallback(emojiKey => {
-    if (!reducedMotion) setTapped({ postId: post.id, emojiKey })
+    // The count is drawn first: the pop costs as much again, and can wait a frame.
+    if (!reducedMotion) startTransition(() => setTapped({ postId: post.id, emojiKey }))
     actions.react(post, emojiKey)
   })
 
