@@ -13,6 +13,9 @@ const STREET = `(?:${`street st road rd avenue ave av boulevard blvd lane ln dri
   parkway pkwy broadway strand`
   .split(/\s+/)
   .join('|')})`
+// Where the number comes last: Kastanienallee 12, Calle Mayor 5.
+const STREET_ENDING = raw`stra(?:ß|ss)e|str\.?|straat|allee|gasse|platz|weg|laan|gracht`
+const STREET_OPENING = '(?:calle|avenida|carrer|rua|via|viale|piazza)'
 // As in 29 Palms, 100 Mile House, 7 Sisters and the 23 wards.
 const COUNTED =
   'palms|miles?|km|oaks|islands|sisters|dials|kings|elms|points|corners|rivers|wards?|boroughs|towns'
@@ -22,7 +25,7 @@ const LINK = anyOf(
   raw`[a-z\d]\.(?:com|net|org|gl|app|co\.[a-z]{2})\b`,
   raw`[a-z\d]\.(?:[a-z]{2}|page|apple|link)/`,
   // Coordinates, a plus code, and three words that name a spot.
-  raw`\d\.\d{3}|\d ?°|[北南]緯 ?\d+度 ?\d`,
+  raw`\d\.\d{3}|\d\.\d+, ?-?\d+\.\d|\d ?°|[北南]緯 ?\d+度 ?\d`,
   raw`\b${PLUS_CODE_DIGIT}{4,8}\+${PLUS_CODE_DIGIT}{2}`,
   raw`[a-z]{4}\.[a-z]{4,}\.[a-z]{4}`
 )
@@ -32,14 +35,16 @@ const POSTCODE = anyOf(
   raw`\b[a-z]{1,2}\d[a-z\d]?[ -]?\d[a-z]{2}\b`,
   // Half a British postcode is a district beside a town's name, but no name by itself.
   raw`^[a-z]{1,2}\d[a-z\d]?$`,
-  raw`\b[a-z]\d[a-z] ?\d[a-z]\d\b`
+  raw`\b[a-z]\d[a-z] ?\d[a-z]\d\b`,
+  raw`(?:^|\b(?:nsw|vic|qld|sa|wa|tas|act|nt),? )\d{4}(?:,|$)`
 )
 
 const WESTERN_ADDRESS = anyOf(
   raw`(?:^|[,;:(@] ?|\b(?:at|no\.?) | - )${HOUSE_NUMBER},? (?!(?:${COUNTED})\b)[a-z\d]`,
   raw`\b${HOUSE_NUMBER},? (?:[\p{L}\d.'’-]+ ){0,4}${STREET}\b`,
   raw`\b(?:one|two|three|four|five|ten) \p{L}+ (?:street|avenue|square|plaza|way)\b`,
-  raw`(?:\b(?:street|road|avenue|lane)|stra(?:ß|ss)e|straat),? ${HOUSE_NUMBER}\b`,
+  raw`(?:\b(?:street|road|avenue|lane)|${STREET_ENDING}),? ${HOUSE_NUMBER}\b`,
+  raw`\b${STREET_OPENING} (?:[\p{L}.'’-]+,? ){1,4}${HOUSE_NUMBER}\b`,
   raw`\b(?:flat|apt|apartment|suite|unit|room|floor|box)\.? ?\d|# ?\d|\d(?:st|nd|rd|th) floor`
 )
 
