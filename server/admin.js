@@ -31,9 +31,13 @@ async function importArtwork(db, given) {
   if (!entry?.isDirectory()) throw new SetupError(`There is no folder at ${folder}.`)
 
   const count = { loaded: 0, skipped: 0 }
-  for await (const { file, skipped } of importFolder(db, folder)) {
+  for await (const { file, skipped, bareProgram } of importFolder(db, folder)) {
     count[skipped ? 'skipped' : 'loaded']++
     if (skipped) console.log(`Skipped ${JSON.stringify(file)}: ${skipped}.`)
+    if (bareProgram) {
+      const name = JSON.stringify(bareProgram.name)
+      console.log(`${name} exists already. To give it this cover, correct it in the app.`)
+    }
   }
   console.log(`Loaded ${count.loaded}, skipped ${count.skipped}.`)
 }

@@ -46,27 +46,32 @@ test('artwork is loaded by name and served as bare pixels, and each skipped file
     '!!!.png': png,
     '.DS_Store': 'x',
     'Cut Short.png': png.subarray(0, png.length - 60),
+    'Dawn Chorus (1).png': png,
+    'Day Shift': png,
     'Drawing.png': '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
     'dr_midnight.png': png,
     'notes.txt': 'x'
   }
   for (const [name, bytes] of Object.entries(files)) await writeFile(join(folder, name), bytes)
   await mkdir(join(folder, 'old'))
+  const ann = await server.listener()
+  await ann.post('/programs', { name: 'Dawn chorus', genre: 'music' })
 
   assert.deepEqual((await admin('import-artwork', folder)).trim().split('\n'), [
     'Skipped "!!!.png": no program could have that name.',
     'Skipped ".DS_Store": it is a hidden file.',
     'Skipped "Cut Short.png": it is damaged.',
+    '"Dawn chorus" exists already. To give it this cover, correct it in the app.',
     'Skipped "Drawing.png": it is not a JPEG, PNG, WebP or GIF image.',
     'Skipped "dr_midnight.png": it names the same program as "Dr. Midnight.JPG".',
     'Skipped "notes.txt": it is not a JPEG, PNG, WebP or GIF image.',
     'Skipped "old": it is a folder, so import it by itself.',
-    'Loaded 2, skipped 7.'
+    'Loaded 4, skipped 7.'
   ])
 
-  const ann = await server.listener()
   const offered = async name => (await ann.get(`/artwork?name=${name}`)).body.artworkUrl
   assert.ok(await offered('深夜ﾗｼﾞｵ'))
+  assert.ok(await offered('day shift'))
   const name = 'DR MIDNIGHT'
   const program = (await ann.post('/programs', { name, genre: 'talk', useArtwork: true })).body
   assert.equal(program.artworkUrl, await offered(name))

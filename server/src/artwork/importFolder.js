@@ -11,7 +11,9 @@ const MAX_MEGAPIXELS = 50
 const FORMATS = ['jpeg', 'png', 'webp', 'gif']
 const NOT_AN_IMAGE = 'it is not a JPEG, PNG, WebP or GIF image'
 // Windows hides endings, which is how files come to be named "show.jpg.jpg".
-const IMAGE_ENDING = /(\.(jpe?g|jfif|png|webp|gif))+$/i
+const IMAGE_ENDING = /(\.(jpe?g|jfif|png|webp|gif))+\s*$/i
+// What browsers and file managers add to a second file of one name.
+const COPY_MARK = /( \(\d\)| - Copy| - コピー|のコピー)+$/
 
 class Skip extends Error {}
 
@@ -23,7 +25,7 @@ async function readImageFile(path) {
   const unreadable = () => skip('it cannot be read')
   const entry = await stat(path).catch(unreadable)
   if (entry.isDirectory()) skip('it is a folder, so import it by itself')
-  if (!entry.isFile() || !IMAGE_ENDING.test(path)) skip(NOT_AN_IMAGE)
+  if (!entry.isFile()) skip(NOT_AN_IMAGE)
   if (entry.size === 0) skip('it is empty')
   if (entry.size > MAX_MEGABYTES * 2 ** 20) skip(`it is larger than ${MAX_MEGABYTES} MB`)
   return readFile(path).catch(unreadable)
@@ -45,12 +47,22 @@ async function toCover(bytes) {
 
 function keyOfFile(file) {
   if (file.startsWith('.')) skip('it is a hidden file')
-  const { data, error } = programNameField.safeParse(file.replace(IMAGE_ENDING, ''))
+  if (file.includes('\ufffd')) skip('its name is not in UTF-8, so rename it')
+  const name = file.normalize().replace(IMAGE_ENDING, '').replace(COPY_MARK, '')
+  const { data, error } = programNameField.safeParse(name)
   if (error) skip('no program could have that name')
   return nameKey(data)
 }
 
-// Loads each image under its file's name, in place of any earlier one. Yields { file, skipped? }.
+const findBareProgram = (db, key) =>
+  db.row(
+    `SELECT name FROM programs
+     WHERE name_normalized = $1 AND status = 'visible' AND artwork_url IS NULL`,
+    [key]
+  )
+
+// Loads each image under its file's name, in place of any earlier one. Yields { file } with why it
+// was `skipped`, or with the `bareProgram` that has its name already and shows a drawn cover.
 export async function* importFolder(db, folder) {
   const filesByKey = new Map()
   for (const file of (await readdir(folder)).sort()) {
@@ -65,7 +77,7 @@ export async function* importFolder(db, folder) {
         [key, jpeg]
       )
       filesByKey.set(key, file)
-      yield { file }
+      yield { file, bareProgram: await findBareProgram(db, key) }
     } catch (error) {
       if (!(error instanceof Skip)) throw error
       yield { file, skipped: error.message }
