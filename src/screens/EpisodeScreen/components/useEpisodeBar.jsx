@@ -6,7 +6,7 @@ import { useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector, useStore } from 'react-redux'
 
 import { play, selectMoment, tuneIn } from '../../../store/listening/index.js'
-import { selectServerNow } from '../../../store/runtime/index.js'
+import { selectOnline, selectServerNow } from '../../../store/runtime/index.js'
 import { selectUser } from '../../../store/session/index.js'
 import { selectSettings, settingsChanged } from '../../../store/settings/index.js'
 import { selectListeners } from '../../../store/timeline/index.js'
@@ -41,6 +41,7 @@ export function useEpisodeBar({ episode, started, onAir, along }) {
   const openProgram = () => navigation.navigate('Program', { programId }, { pop: true })
   const listenAlong = () => {
     const state = store.getState()
+    if (!selectOnline(state)) return toast(t('errors.offline'))
     if (onAir && selectMoment(state, episodeId) === 0) {
       dispatch(
         tuneIn(episode, secondsAired(episode, selectServerNow(state)) - STREAM_DELAY_SECONDS)

@@ -20,16 +20,6 @@ export function useOpenTimeline({ params, episode, along }) {
   const close = useRef(null)
   const { episodeId, postId } = params
   const moment = Number.isFinite(params.moment) ? params.moment : undefined
-  const timelineNow = () => selectTimeline(store.getState(), episodeId)
-
-  async function jump(at) {
-    await tryTo(jumpTo(episodeId, at))
-    // With no connection the room can't start or stop listening along, and stays as it was.
-    const timeline = timelineNow()
-    if (timeline.pagingError && timeline.along !== along) {
-      navigation.replaceParams({ episodeId, ...(timeline.along && { along: true }) })
-    }
-  }
 
   const go = useEffectEvent(() => {
     dispatch(along ? tuneIn(episode, moment) : pause(episodeId))
@@ -39,7 +29,7 @@ export function useOpenTimeline({ params, episode, along }) {
     else if (postId) at = { postId }
     else if (moment !== undefined && episode.startAt) at = { time: timeOfMoment(episode, moment) }
 
-    if (close.current) jump(at)
+    if (close.current) tryTo(jumpTo(episodeId, at))
     else close.current = dispatch(openTimeline(episodeId, at))
   })
 
@@ -51,7 +41,7 @@ export function useOpenTimeline({ params, episode, along }) {
 
   const isReady = useSelector(state => selectTimeline(state, episodeId).status === 'ready')
   const sayIfPostIsGone = useEffectEvent(() => {
-    const { paging, target } = timelineNow()
+    const { paging, target } = selectTimeline(store.getState(), episodeId)
     if (postId && !paging && !target?.postId) toast(t('post.gone'))
   })
   useEffect(() => {
