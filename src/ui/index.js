@@ -22,6 +22,7 @@ export { useFormat } from './useFormat.js'
 
 export { CheckField } from './forms/CheckField.jsx'
 export { DateField } from './forms/DateField.jsx'
+export { FaultsContext } from './forms/FaultsContext.js'
 export { FieldFrame } from './forms/FieldFrame.jsx'
 export { FormError } from './forms/FormError.jsx'
 export { PickerField } from './forms/PickerField.jsx'

@@ -23,6 +23,7 @@ test('a reported post is hidden at once, turns overdue, and can be removed and r
   const bensPage = await openApp(ben, `episodes/${episode.id}`)
 
   await chooseForPost(annsPage, 'Buy my hats', 'Report post')
+  await expect(annsPage.getByRole('main')).toContainText(/Buy my hats.*What’s wrong\?/)
   await annsPage.getByRole('radio', { name: /Spam/ }).click()
   await annsPage.getByRole('textbox', { name: /Note/ }).fill('Every <b>night</b>')
   await expectUsable(annsPage)

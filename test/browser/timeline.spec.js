@@ -154,9 +154,14 @@ test('a poll shows its results after one vote, refuses a second, and takes a rep
 
   await button(page, 'Add a poll').click()
   await button(page, 'Add option').click()
+  await expect(page.getByRole('textbox', { name: 'Option 3' })).toBeFocused()
+  await page.getByRole('textbox', { name: 'Option 1' }).click()
   for (const [index, option] of ['Keep it', 'Return it', 'Get another'].entries()) {
-    await page.getByRole('textbox', { name: `Option ${index + 1}` }).fill(option)
+    await expect(page.getByRole('textbox', { name: `Option ${index + 1}` })).toBeFocused()
+    await page.keyboard.insertText(option)
+    await page.keyboard.press('Enter')
   }
+  await expect(composerOf(page)).toBeFocused()
   await page.getByRole('radio', { name: 'Until I close it' }).click()
   await expectAccessible(page)
   await say(page, 'What about the goat?')

@@ -58,6 +58,7 @@ export function DeleteAccountScreen() {
       onSubmit={submit}
       submitLabel={t('deleteAccount.submit')}
       destructive
+      whileSuspended
     >
       <Text>{t('deleteAccount.intro')}</Text>
       <FactList title={t('deleteAccount.goesTitle')} facts={factsOn('goes')} color={colors.error} />

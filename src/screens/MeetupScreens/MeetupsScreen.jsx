@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/index.js'
 import { PagedList } from '../components/PagedList.jsx'
 import { Screen } from '../components/Screen.jsx'
 import { MeetupRow } from './components/MeetupRow.jsx'
+import { CardSkeletons } from '../components/CardSkeletons.jsx'
 
 export function MeetupsScreen({ navigation, route }) {
   const { t } = useTranslation()
@@ -28,6 +29,7 @@ export function MeetupsScreen({ navigation, route }) {
     >
       <PagedList
         query={query}
+        skeleton={<CardSkeletons />}
         renderItem={({ item }) => <MeetupRow meetup={item} />}
         empty={
           <EmptyState

@@ -9,6 +9,7 @@ import { PagedList } from '../components/PagedList.jsx'
 import { Screen } from '../components/Screen.jsx'
 import { HiddenSeat } from './components/HiddenSeat.jsx'
 import { MeetupRow } from './components/MeetupRow.jsx'
+import { CardSkeletons } from '../components/CardSkeletons.jsx'
 
 export function MyMeetupsScreen({ navigation }) {
   const { t } = useTranslation()
@@ -21,6 +22,7 @@ export function MyMeetupsScreen({ navigation }) {
     <Screen title={t('meetups.mine.title')}>
       <PagedList
         query={query}
+        skeleton={<CardSkeletons />}
         header={
           <View>
             {hiddenSeats?.items.map(seat => (

@@ -67,4 +67,5 @@ export function useMeetupForm(meetup) {
   )
 }
 
-export const seatsIn = text => Number(text.normalize('NFKC')) || 0
+// As in "6", "６人" or "6 people".
+export const seatsIn = text => Number(text.normalize('NFKC').replace(/\D+$/, '')) || 0

@@ -4,7 +4,7 @@ import { useGetReportQueueInfiniteQuery, WATCH_QUEUE } from '../../store/moderat
 import { EmptyState, SectionTitle } from '../../ui/index.js'
 import { PagedList } from '../components/PagedList.jsx'
 import { Screen } from '../components/Screen.jsx'
-import { CardSkeletons } from './components/CardSkeletons.jsx'
+import { CardSkeletons } from '../components/CardSkeletons.jsx'
 import { ModeratorLinks } from './components/ModeratorLinks.jsx'
 import { QueueCard } from './components/QueueCard.jsx'
 

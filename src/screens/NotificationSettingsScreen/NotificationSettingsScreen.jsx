@@ -9,7 +9,7 @@ import { useStyles } from '../../styles/index.js'
 import { Card, SectionTitle, SwitchRow, useErrorMessage, useToast } from '../../ui/index.js'
 import { QueryView } from '../components/QueryView.jsx'
 import { Screen } from '../components/Screen.jsx'
-import { PermissionHint } from '../NotificationsScreen/components/PermissionHint.jsx'
+import { PermissionHint } from '../components/PermissionHint.jsx'
 
 // Each section's kinds, with their icons.
 const SECTIONS = {

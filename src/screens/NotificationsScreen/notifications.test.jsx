@@ -122,7 +122,7 @@ test.each(['en', 'ja'])('every type of notification is put into words in %s', as
   const meetup = {
     meetupTitle: 'Tea',
     meetupStartsAt: '2030-03-02T10:00:00Z',
-    meetupTimeZone: 'UTC'
+    meetupTimeZone: 'Pacific/Chatham'
   }
   for (const type of NOTIFICATION_TYPES) {
     const post = ['reply', 'reaction'].includes(type) && REPLY
@@ -131,6 +131,7 @@ test.each(['en', 'ja'])('every type of notification is put into words in %s', as
   const words = alerts().map(({ title, body }) => `${title} ${body}`)
   expect(new Set(words).size).toBe(NOTIFICATION_TYPES.length)
   expect(words.join()).not.toMatch(/notifications\.|\{\{|null/)
+  expect(words.join()).toMatch(/23:45.(Chatham|チャタム)/)
 })
 
 test('each notification leads to its own post, meetup or program', () => {

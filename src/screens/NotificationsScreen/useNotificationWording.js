@@ -2,11 +2,13 @@ import { compact } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
 
 import { useFormat } from '../../ui/index.js'
+import { useZonedTime } from '../components/useZonedTime.js'
 
 // Gives a notification's headline, the words that it quotes, and where it happened.
 export function useNotificationWording() {
   const { t } = useTranslation()
   const format = useFormat()
+  const zoned = useZonedTime()
 
   function people({ handles: [first, second], peopleCount, countCapped }) {
     if (countCapped && second) return t('notifications.people.many', { first })
@@ -22,7 +24,7 @@ export function useNotificationWording() {
       people: people(notification),
       program: programName,
       name: notification.requestName,
-      when: meetupStartsAt && format.dateTime(meetupStartsAt, notification.meetupTimeZone)
+      when: meetupStartsAt && zoned.dateTime(meetupStartsAt, notification.meetupTimeZone)
     }
     const quoted = notification.postText ?? notification.meetupTitle ?? notification.requestReason
     const episode = airDate && (notification.episodeTitle ?? format.day(airDate))

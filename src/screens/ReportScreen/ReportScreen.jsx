@@ -14,6 +14,7 @@ import {
   useToast
 } from '../../ui/index.js'
 import { FormScreen } from '../components/FormScreen.jsx'
+import { ReportSubject } from './components/ReportSubject.jsx'
 
 const OWN_SCREEN_PARAM = { program: 'programId', meetup: 'meetupId' }
 
@@ -48,7 +49,9 @@ export function ReportScreen({ navigation, route }) {
       form={form}
       onSubmit={submit}
       submitLabel={t('report.send')}
+      whileSuspended
     >
+      <ReportSubject {...route.params} />
       <Text quiet>{t('report.intro', { context: targetType })}</Text>
       <RadioField
         form={form}

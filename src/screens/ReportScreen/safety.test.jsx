@@ -12,6 +12,7 @@ test('a report needs a reason, keeps its note through a failure, and can block t
   const { backend, ben } = withBen()
   await renderApp({ backend, path: `users/${ben.id}` })
   await press(/^Report/)
+  expect(screen.getByText('ben_baking')).toBeVisible()
 
   await fill('Note (optional)', 'He followed me home')
   await press('Send report')
@@ -102,6 +103,24 @@ test('an account is deleted only for its own handle, however that is typed', asy
   await press('Delete my account')
   expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeVisible()
   expect(listener.user.status).toBe('deleted')
+})
+
+test('a suspended listener is told before filling in a request, and can still report and leave', async () => {
+  const { backend, ben } = withBen()
+  const listener = backend.addListener({ status: 'suspended', suspensionReason: 'Spam' })
+  await renderApp({ backend, listener, path: `report/user/${ben.id}` })
+  expect(await screen.findByRole('button', { name: 'Send report' })).toBeEnabled()
+
+  await press('Back')
+  await press('My Page', 'tab')
+  await press('Delete account')
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled()
+
+  await press('Back')
+  await press('My requests')
+  await press('Request a program')
+  expect(screen.getByText(/so you can read but not do this/)).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled()
 })
 
 test('a link to moderator mode opens nothing of it for a listener', async () => {

@@ -6,6 +6,7 @@ import { EmptyState } from '../../ui/index.js'
 import { PagedList } from '../components/PagedList.jsx'
 import { Screen } from '../components/Screen.jsx'
 import { MyRequestCard } from './components/MyRequestCard.jsx'
+import { CardSkeletons } from '../components/CardSkeletons.jsx'
 
 export function MyRequestsScreen({ navigation }) {
   const { t } = useTranslation()
@@ -20,6 +21,7 @@ export function MyRequestsScreen({ navigation }) {
     <Screen title={t('myRequests.title')} fab={itemsOf(query.data).length > 0 && request}>
       <PagedList
         query={query}
+        skeleton={<CardSkeletons />}
         renderItem={({ item }) => <MyRequestCard request={item} />}
         empty={
           <EmptyState

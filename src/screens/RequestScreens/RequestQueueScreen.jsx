@@ -5,6 +5,7 @@ import { EmptyState } from '../../ui/index.js'
 import { PagedList } from '../components/PagedList.jsx'
 import { Screen } from '../components/Screen.jsx'
 import { QueuedRequestCard } from './components/QueuedRequestCard.jsx'
+import { CardSkeletons } from '../components/CardSkeletons.jsx'
 
 export function RequestQueueScreen() {
   const { t } = useTranslation()
@@ -19,6 +20,7 @@ export function RequestQueueScreen() {
     <Screen title={t('requestQueue.title')} subtitle={t('requestQueue.order')}>
       <PagedList
         query={query}
+        skeleton={<CardSkeletons />}
         renderItem={({ item }) => <QueuedRequestCard request={item} />}
         empty={
           <EmptyState

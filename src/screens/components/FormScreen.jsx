@@ -1,17 +1,22 @@
 import { useState } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
 
+import { selectUser } from '../../store/session/index.js'
 import { useStyles, useTheme } from '../../styles/index.js'
-import { Button, FormError, SubmitContext, Text } from '../../ui/index.js'
+import { Button, FaultsContext, FormError, Notice, SubmitContext, Text } from '../../ui/index.js'
 import { ActionBar } from './ActionBar.jsx'
 import { Screen } from './Screen.jsx'
 import { useLeaveGuard } from './useLeaveGuard.js'
+import { useScrollToFault } from './useScrollToFault.js'
 
 // The button rides above the keyboard, and the field in use scrolls clear of both.
 // A `quick` form has one short field: Enter sends it, and leaving it asks nothing.
+// A suspended listener is told before they type, unless the form works `whileSuspended`.
 export function FormScreen({
   form,
   onSubmit,
@@ -19,6 +24,7 @@ export function FormScreen({
   submitDisabled,
   destructive,
   quick,
+  whileSuspended,
   children,
   ...screen
 }) {
@@ -27,7 +33,10 @@ export function FormScreen({
   const styles = useStyles(makeStyles)
   const insets = useSafeAreaInsets()
   const [barHeight, setBarHeight] = useState(0)
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control })
+  const { errors, isDirty, isSubmitting, submitCount } = useFormState({ control: form.control })
+  const { scrollerRef, contentRef, faults } = useScrollToFault(submitCount)
+  const barred = useSelector(selectUser)?.status === 'suspended' && !whileSuspended
+  const disabled = submitDisabled || barred
   // The field at fault may be out of sight, and then the button would seem to do nothing.
   const { root, body, ...fieldErrors } = errors
   const pointsUp = !quick && Object.keys(fieldErrors).length > 0
@@ -38,17 +47,25 @@ export function FormScreen({
   return (
     <Screen offlineMessage={t('frame.offlineForm')} {...screen}>
       <KeyboardAwareScrollView
+        ref={scrollerRef}
         bottomOffset={barHeight + space * 6}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}
       >
-        <SubmitContext value={quick && !submitDisabled ? submit : undefined}>
-          {children}
-        </SubmitContext>
+        <View ref={contentRef} collapsable={false} style={styles.fields}>
+          <FaultsContext value={faults}>
+            <SubmitContext value={quick && !disabled ? submit : undefined}>
+              {children}
+            </SubmitContext>
+          </FaultsContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ActionBar onLayout={event => setBarHeight(event.nativeEvent.layout.height)}>
-          <FormError form={form} />
+          {barred ? (
+            <Notice tone="error" icon="account-lock-outline" message={t('errors.suspended')} />
+          ) : (
+            <FormError form={form} />
+          )}
           {pointsUp && (
             <Text variant="bodyMedium" style={styles.pointer}>
               {t('frame.seeAbove')}
@@ -57,7 +74,7 @@ export function FormScreen({
           <Button
             large
             destructive={destructive}
-            disabled={submitDisabled}
+            disabled={disabled}
             loading={isSubmitting}
             onPress={submit}
           >

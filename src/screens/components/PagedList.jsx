@@ -39,9 +39,11 @@ export function PagedList({ query, header, empty, skeleton, missing, ...list }) 
       onEndReachedThreshold={1}
       ListHeaderComponent={header || undefined}
       ListEmptyComponent={
-        <QueryView query={query} skeleton={skeleton} missing={missing}>
-          {() => <View style={!header && styles.alone}>{empty}</View>}
-        </QueryView>
+        <View style={!header && (query.data || error) && styles.alone}>
+          <QueryView query={query} skeleton={skeleton} missing={missing}>
+            {() => empty}
+          </QueryView>
+        </View>
       }
       ListFooterComponent={
         <View style={styles.footer}>

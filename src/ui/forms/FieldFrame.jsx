@@ -1,20 +1,27 @@
-import { useEffect } from 'react'
+import { useContext, useEffect, useRef } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 
 import { useStyles } from '../../styles/index.js'
 import { Text } from '../Text.jsx'
+import { FaultsContext } from './FaultsContext.js'
 
 // The label above a control, and its hint or error below. The control speaks the label itself.
 export function FieldFrame({ label, hint, error, noteId, counter, style, children }) {
   const styles = useStyles(makeStyles)
+  const faults = useContext(FaultsContext)
+  const frame = useRef(null)
   const note = error || hint
 
   useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error)
-  }, [error])
+    if (!error) return
+    const view = frame.current
+    AccessibilityInfo.announceForAccessibility(error)
+    faults.add(view)
+    return () => faults.delete(view)
+  }, [error, faults])
 
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={frame} collapsable={false} style={[styles.frame, style]}>
       {label ? (
         <Text variant="titleSmall" aria-hidden>
           {label}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { useStore } from 'react-redux'
 
 import { seekTo } from '../../../store/listening/index.js'
@@ -41,7 +40,6 @@ export function useRoomActions({ episode, along, list, composer }) {
     return {
       openMenu,
       openProfile: userId => navigation.navigate('Profile', { userId }),
-      openLink: url => Linking.openURL(url).catch(() => toast(t('post.linkFailed'))),
 
       showTime,
       showMoment: moment => showTime(timeOfMoment(episode, moment)),

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next'
 
 import { useStyles } from '../../../styles/index.js'
-import { Notice, useFormat } from '../../../ui/index.js'
+import { Notice } from '../../../ui/index.js'
 import { useMeetupActions } from '../useMeetupActions.js'
+import { useZonedTime } from '../../components/useZonedTime.js'
 
 // A report hides a meetup's screen, and its Leave button with it.
 export function HiddenSeat({ seat }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
-  const when = useFormat().dateTime(seat.startsAt, seat.timeZone)
+  const when = useZonedTime().dateTime(seat.startsAt, seat.timeZone)
   const { leave, busy } = useMeetupActions(seat.id)
 
   return (

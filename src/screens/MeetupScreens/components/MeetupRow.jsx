@@ -23,8 +23,10 @@ export function MeetupRow({ meetup, withProgram }) {
             {meetup.programName}
           </Text>
         )}
-        <Text variant="titleMedium">{meetup.title}</Text>
-        <Text variant="bodyMedium" quiet>
+        <Text variant="titleMedium" numberOfLines={3}>
+          {meetup.title}
+        </Text>
+        <Text variant="bodyMedium" quiet numberOfLines={3}>
           {`${format.weekday(startsAt, timeZone)} ${wording.time(meetup)} · ${meetup.area}`}
         </Text>
         <View style={styles.foot}>

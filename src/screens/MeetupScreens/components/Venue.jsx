@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { Notice, Text } from '../../../ui/index.js'
+import { LinkedText } from '../../components/LinkedText.jsx'
 
 export function Venue({ meetup: { attending, status, venueDetail }, hosting }) {
   const { t } = useTranslation()
@@ -9,7 +10,7 @@ export function Venue({ meetup: { attending, status, venueDetail }, hosting }) {
   if (venueDetail && status !== 'cancelled') {
     return (
       <Notice tone="selected" icon="map-marker" title={title}>
-        <Text selectable>{venueDetail}</Text>
+        <LinkedText selectable text={venueDetail} />
         <Text variant="bodySmall">{t('meetups.venue.private')}</Text>
       </Notice>
     )

@@ -12,7 +12,7 @@ export function ContextPost({ post }) {
   return (
     <View style={styles.post}>
       <View style={styles.byline}>
-        <Text variant="titleSmall" quiet style={styles.handle}>
+        <Text variant="titleSmall" quiet numberOfLines={1} style={styles.handle}>
           {post.authorHandle}
         </Text>
         <Text variant="bodySmall" quiet>

@@ -43,9 +43,7 @@ export function LogEntry({ entry, onRestore }) {
         <View style={styles.target}>
           <Words words={target?.words} lines={3} />
           {Boolean(entry.reason) && <Text variant="bodyMedium">{entry.reason}</Text>}
-          {target && targetType !== 'user' && (
-            <Whereabouts targetType={targetType} target={target} lines={2} />
-          )}
+          {target?.programId && <Whereabouts targetType={targetType} target={target} lines={2} />}
         </View>
         {Boolean(entry.restoredAt) && (
           <View style={styles.foot}>

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useStyles } from '../../../styles/index.js'
-import { Card, Tag, Text, useFormat } from '../../../ui/index.js'
+import { Card, Tag, Text } from '../../../ui/index.js'
 import { ContextPost } from './ContextPost.jsx'
 import { Words } from './Words.jsx'
+import { useZonedTime } from '../../components/useZonedTime.js'
 
 const TAKEN_DOWN = ['removed', 'deleted', 'cancelled']
 
@@ -15,7 +16,7 @@ const renderPosts = posts => posts.map(post => <ContextPost key={post.id} post={
 export function ReportedContent({ report }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
-  const format = useFormat()
+  const zoned = useZonedTime()
   const { context, meetup, target, versions } = report
 
   const reported = versions.map(words => ({ label: t('review.asReported'), words }))
@@ -38,7 +39,7 @@ export function ReportedContent({ report }) {
         {meetup && (
           <Text variant="bodyMedium" quiet>
             {t('review.meetupFacts', {
-              when: format.dateTime(meetup.startsAt, meetup.timeZone),
+              when: zoned.dateTime(meetup.startsAt, meetup.timeZone),
               count: meetup.attendeeCount
             })}
           </Text>

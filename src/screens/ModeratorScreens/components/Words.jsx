@@ -22,13 +22,13 @@ export function Words({ words, lines }) {
   return (
     <View style={styles.words}>
       {Boolean(title) && (
-        <Text variant="titleMedium" numberOfLines={lines}>
+        <Text variant="titleMedium" numberOfLines={lines && 2}>
           {title}
         </Text>
       )}
       {Boolean(text) && <Text numberOfLines={lines}>{text}</Text>}
       {details.length > 0 && (
-        <Text variant="bodyMedium" numberOfLines={lines}>
+        <Text variant="bodyMedium" numberOfLines={lines && 1}>
           {details.join(' / ')}
         </Text>
       )}

@@ -57,7 +57,14 @@ export function Composer({ ref }) {
       {replyToId && (
         <ReplyingTo postId={replyToId} onCancel={() => change({ replyToId: undefined })} />
       )}
-      {poll && <PollEditor poll={poll} problems={problems} onChange={poll => change({ poll })} />}
+      {poll && (
+        <PollEditor
+          poll={poll}
+          problems={problems}
+          onChange={poll => change({ poll })}
+          onDone={focus}
+        />
+      )}
       <FieldNote text={text} max={POST_MAX} problem={problems.text} style={styles.note} />
       <View style={styles.line}>
         <IconButton

@@ -1,5 +1,6 @@
 import { POLL_DURATIONS, POLL_OPTION_MAX, POLL_OPTIONS } from '@dialglow/rules/posts'
 import { omit } from 'es-toolkit'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, TextInput, View } from 'react-native'
 
@@ -9,12 +10,21 @@ import { FieldNote } from './FieldNote.jsx'
 
 export const NEW_POLL = { options: ['', ''], duration: '1h' }
 
-export function PollEditor({ poll, problems, onChange }) {
+export function PollEditor({ poll, problems, onChange, onDone }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
   const confirm = useConfirm()
   const { options } = poll
   const setOptions = changed => onChange({ ...poll, options: changed })
+  const inputs = useRef([])
+  const [added, setAdded] = useState(null)
+
+  const add = () => {
+    setOptions([...options, ''])
+    setAdded(options.length)
+  }
+  const goOnFrom = index =>
+    index + 1 < options.length ? inputs.current[index + 1].focus() : onDone()
 
   const remove = async () => {
     const question = {
@@ -37,6 +47,9 @@ export function PollEditor({ poll, problems, onChange }) {
       {options.map((option, index) => (
         <Option
           key={index}
+          ref={input => void (inputs.current[index] = input)}
+          autoFocus={index === added}
+          onSubmitEditing={() => goOnFrom(index)}
           number={index + 1}
           value={option}
           problem={problems[`poll.options.${index}`]}
@@ -48,12 +61,7 @@ export function PollEditor({ poll, problems, onChange }) {
         />
       ))}
       {options.length < POLL_OPTIONS.max && (
-        <Button
-          mode="text"
-          icon="plus"
-          onPress={() => setOptions([...options, ''])}
-          style={styles.add}
-        >
+        <Button mode="text" icon="plus" onPress={add} style={styles.add}>
           {t('composer.addOption')}
         </Button>
       )}
@@ -73,7 +81,7 @@ export function PollEditor({ poll, problems, onChange }) {
   )
 }
 
-function Option({ number, value, problem, onChange, onRemove }) {
+function Option({ number, value, problem, onChange, onRemove, ...input }) {
   const { t } = useTranslation()
   const { colors, dark } = useTheme()
   const styles = useStyles(makeStyles)
@@ -92,6 +100,9 @@ function Option({ number, value, problem, onChange, onRemove }) {
           value={value}
           onChangeText={onChange}
           style={[styles.input, problem && styles.invalid]}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          {...input}
         />
         {onRemove && (
           <IconButton

@@ -46,7 +46,7 @@ export const PostRow = memo(function PostRow({ postId, isTarget }) {
       ) : (
         <>
           {post.replyTo && <Quote parent={post.replyTo} />}
-          <PostText text={post.text} onLink={actions.openLink} />
+          <PostText text={post.text} />
           {post.poll && <Poll post={post} />}
           {post.listenedLater && !along && episode.startAt && <MomentChip moment={post.moment} />}
           <Reactions post={post} />

@@ -52,7 +52,12 @@ export function usePostMenu(episode, composer) {
       {
         icon: 'flag-outline',
         label: t('post.report'),
-        onPress: () => navigation.navigate('Report', { targetType: 'post', targetId: post.id })
+        onPress: () =>
+          navigation.navigate('Report', {
+            targetType: 'post',
+            targetId: post.id,
+            episodeId: episode.id
+          })
       },
       {
         icon: 'account-cancel-outline',

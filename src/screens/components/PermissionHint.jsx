@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
-import { useServices } from '../../../services/ServicesContext.js'
+import { useServices } from '../../services/ServicesContext.js'
 import {
   useAskForNotifications,
   useGetPushPermissionQuery
-} from '../../../store/notifications/index.js'
-import { Notice } from '../../../ui/index.js'
+} from '../../store/notifications/index.js'
+import { Notice } from '../../ui/index.js'
 
 // Shown once permission was denied and, with `offer`, also before it has been asked for.
 export function PermissionHint({ offer, style }) {

@@ -1,9 +1,9 @@
 import { View } from 'react-native'
 
-import { useStyles, useTheme } from '../../../styles/index.js'
-import { Skeleton } from '../../../ui/index.js'
+import { useStyles, useTheme } from '../../styles/index.js'
+import { Skeleton } from '../../ui/index.js'
 
-export function CardSkeletons({ heights }) {
+export function CardSkeletons({ heights = [108, 108, 108] }) {
   const styles = useStyles(makeStyles)
   const { radius } = useTheme()
   return (
@@ -16,5 +16,5 @@ export function CardSkeletons({ heights }) {
 }
 
 const makeStyles = ({ space }) => ({
-  cards: { gap: space * 1.5, paddingHorizontal: space * 2, paddingVertical: space }
+  cards: { gap: space * 1.5, paddingHorizontal: space * 2, paddingVertical: space * 1.5 }
 })
