@@ -61,6 +61,6 @@ export async function ensureOnAir(db) {
 
     const fields = { airDate, title: '', startTime, durationMinutes: LIVE_MINUTES }
     const episodeId = await air(db, { ...sample, ...free }, fields, 240)
-    return db.transaction(tx => noteTimelineActivity(tx, { episodeId, afterVersion: 0 }))
+    return db.transaction(tx => noteTimelineActivity(tx, [{ id: episodeId, version: 0 }]))
   }
 }

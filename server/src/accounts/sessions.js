@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto'
 
-import DataLoader from 'dataloader'
 import { memoize } from 'es-toolkit'
 
+import { batchedReads } from '../db/batchedReads.js'
+import { listParameter } from '../db/lists.js'
 import { wakeAccount } from '../realtime/wake.js'
 import { sha256 } from './hash.js'
 import { USER_COLUMNS } from './user.js'
@@ -26,13 +27,18 @@ export async function startSession(tx, userId) {
   return token
 }
 
+// The limit has each token looked up by itself, however few sessions there were when it was planned.
+const READ_SESSIONS = {
+  name: 'read-sessions',
+  text: `
+    SELECT found.*, place
+    FROM unnest(${listParameter(1, 'bytea')}) WITH ORDINALITY AS given (hash, place), LATERAL (
+      SELECT ${SESSION_COLUMNS}, last_used_at < now() - interval '1 hour' AS stale
+      FROM ${LIVE_SESSIONS} WHERE token_hash = hash LIMIT 1) found`
+}
+
 async function readSessions(db, tokens) {
-  const rows = await db.rows(
-    `SELECT ${SESSION_COLUMNS}, place, last_used_at < now() - interval '1 hour' AS stale
-     FROM ${LIVE_SESSIONS}
-     JOIN unnest($1::bytea[]) WITH ORDINALITY AS given (token_hash, place) USING (token_hash)`,
-    [tokens.map(sha256)]
-  )
+  const rows = await db.rows(READ_SESSIONS, [tokens.map(sha256)])
   // Noting each use would make every read a write, so it is noted once an hour.
   const staleIds = rows.filter(row => row.stale).map(row => row.sessionId)
   if (staleIds.length > 0) {
@@ -47,18 +53,12 @@ async function readSessions(db, tokens) {
 }
 
 // Requests that arrive together share one query. Nothing is cached, so a sign-out holds at once.
-const loaderFor = memoize(
-  db =>
-    new DataLoader(tokens => readSessions(db, tokens), {
-      cache: false,
-      maxBatchSize: 500,
-      batchScheduleFn: setImmediate
-    }),
-  { cache: new WeakMap() }
-)
+const readerFor = memoize(db => batchedReads(tokens => readSessions(db, tokens)), {
+  cache: new WeakMap()
+})
 
 export async function findSession(db, token) {
-  return typeof token === 'string' ? loaderFor(db).load(token) : undefined
+  return typeof token === 'string' ? readerFor(db)(token) : undefined
 }
 
 export async function endSession(tx, { id, sessionId }) {

@@ -1,83 +1,104 @@
 // Notifications are a third reader of the change feed. A write only makes sure that a job is
-// waiting; the job then reads everything that changed since the last one.
+// waiting; the job then reads everything that changed since the last one, in every episode.
 
+import { columnsOf } from '../db/lists.js'
 import { enqueue } from '../jobs/enqueue.js'
 import { postVisible, userVisible } from '../visibility/index.js'
 import { notifyFollowers } from './followers.js'
 import { raise } from './raise.js'
 
+const NEXT_RUN = `greatest(
+  now(), (SELECT max(authors_told_at) FROM episode_digests) + interval '2 seconds')`
+
 const MARK_QUEUED = {
-  name: 'mark-digest-queued',
+  name: 'mark-digests-queued',
   text: `INSERT INTO episode_digests AS digest (episode_id, authors_version, followers_version)
-    VALUES ($1, $2, $2)
+    SELECT id, version, version FROM unnest($1::uuid[], $2::integer[]) given (id, version) ORDER BY id
     ON CONFLICT (episode_id) DO UPDATE SET queued = true WHERE NOT digest.queued
-    RETURNING greatest(now(), authors_told_at + interval '2 seconds') run_at`
+    RETURNING ${NEXT_RUN} run_at`
 }
 
-export async function noteTimelineActivity(tx, { episodeId, afterVersion }) {
-  const marked = await tx.row(MARK_QUEUED, [episodeId, afterVersion])
-  if (!marked) return
-  const options = { runAt: marked.runAt, jobKey: `digest:${episodeId}` }
-  await enqueue(tx, 'digest_episode', { episodeId }, options)
+const queueDigest = (tx, runAt) =>
+  enqueue(tx, 'digest_episodes', {}, { runAt, jobKey: 'digest', jobKeyMode: 'preserve_run_at' })
+
+// Takes each episode's `{ id, version }` from before the activity.
+export async function noteTimelineActivity(tx, episodes) {
+  const marked = await tx.row(MARK_QUEUED, columnsOf(episodes, ['id', 'version']))
+  if (marked) await queueDigest(tx, marked.runAt)
 }
 
-const raiseReplies = (tx, episodeId, afterVersion) =>
+// The posts of the episodes $1 whose `column` is past $2. The offset keeps each on its index.
+const postsPast = column => `unnest($1::uuid[], $2::integer[]) digested (feed_id, up_to), LATERAL (
+  SELECT * FROM posts WHERE episode_id = feed_id AND ${column} > up_to OFFSET 0)`
+
+const raiseReplies = (tx, params) =>
   raise(tx, {
     type: 'reply',
     columns: ['program_id', 'episode_id', 'post_id', 'created_at'],
     select: `
       SELECT parent.author_id, reply.program_id, reply.episode_id, reply.id, reply.created_at
-      FROM posts reply JOIN posts parent ON parent.id = reply.reply_to_id
-      WHERE reply.episode_id = $1 AND reply.seq > $2 AND reply.author_id <> parent.author_id
-        AND ${postVisible('parent.author_id', 'reply')}`,
-    params: [episodeId, afterVersion],
+      FROM ${postsPast('seq')} reply JOIN posts parent ON parent.id = reply.reply_to_id
+      WHERE reply.author_id <> parent.author_id AND ${postVisible('parent.author_id', 'reply')}`,
+    params,
     renewIf: 'false'
   })
 
 // Only the last day counts, or any change to an old post would bring back a swept notification.
-const raiseReactions = (tx, episodeId, afterVersion) =>
+const raiseReactions = (tx, params) =>
   raise(tx, {
     type: 'reaction',
     columns: ['program_id', 'episode_id', 'post_id', 'created_at'],
     select: `
       SELECT post.author_id, post.program_id, post.episode_id, post.id, latest.created_at
-      FROM posts post, LATERAL (
+      FROM ${postsPast('version')} post, LATERAL (
         SELECT max(created_at) created_at FROM reactions reaction
         WHERE reaction.post_id = post.id AND reaction.user_id <> post.author_id
           AND ${userVisible('post.author_id', 'reaction.user_id')}) latest
-      WHERE post.episode_id = $1 AND post.version > $2 AND post.status = 'visible'
-        AND latest.created_at > now() - interval '1 day'`,
-    params: [episodeId, afterVersion],
+      WHERE post.status = 'visible' AND latest.created_at > now() - interval '1 day'`,
+    params,
     renewIf: 'excluded.created_at > told.created_at'
   })
 
-export async function digestEpisode(db, episodeId) {
+// The more followers there are to go through, the less often it is done.
+const QUEUED = `
+  SELECT episode.id, episode.version, digest.authors_version,
+    (SELECT max(seq) FROM posts WHERE episode_id = episode.id) > digest.followers_version has_posts,
+    greatest(now(), followers_told_at + program.follower_count * interval '1 ms') followers_due_at
+  FROM episode_digests digest
+  JOIN episodes episode ON episode.id = digest.episode_id
+  JOIN programs program ON program.id = episode.program_id
+  WHERE digest.queued ORDER BY episode.id`
+
+// An episode that has moved on meanwhile stays queued, for the next job.
+async function markDigested(tx, digests) {
+  const [ids, versions] = columnsOf(digests, ['id', 'version'])
   // This waits for any write that still counts on this job; later ones queue the next.
-  await db.query(
-    'UPDATE episode_digests SET queued = false, authors_told_at = now() WHERE episode_id = $1',
-    [episodeId]
+  await tx.query(
+    'SELECT FROM episode_digests WHERE episode_id = ANY($1) ORDER BY episode_id FOR UPDATE',
+    [ids]
   )
-  // The more followers there are to go through, the less often it is done.
-  const digest = await db.row(
-    `SELECT episode.version, digest.authors_version,
-       EXISTS (SELECT FROM posts WHERE episode_id = $1 AND seq > digest.followers_version) has_posts,
-       greatest(now(), followers_told_at + program.follower_count * interval '1 ms') followers_due_at
-     FROM episode_digests digest
-     JOIN episodes episode ON episode.id = digest.episode_id
-     JOIN programs program ON program.id = episode.program_id
-     WHERE digest.episode_id = $1`,
-    [episodeId]
+  const marked = await tx.rows(
+    `UPDATE episode_digests SET authors_version = greatest(authors_version, up_to),
+       authors_told_at = now(), queued = (SELECT version > up_to FROM episodes WHERE id = feed_id)
+     FROM unnest($1::uuid[], $2::integer[]) digested (feed_id, up_to)
+     WHERE episode_id = feed_id RETURNING queued`,
+    [ids, versions]
   )
+  if (marked.some(({ queued }) => queued)) {
+    await queueDigest(tx, (await tx.row(`SELECT ${NEXT_RUN} run_at`)).runAt)
+  }
+}
+
+export async function digestEpisodes(db) {
+  const digests = await db.rows(QUEUED)
+  if (digests.length === 0) return
   await db.transaction(async tx => {
-    await raiseReplies(tx, episodeId, digest.authorsVersion)
-    await raiseReactions(tx, episodeId, digest.authorsVersion)
-    if (digest.hasPosts) {
-      await notifyFollowers(tx, { episodeId, type: 'program_posts', runAt: digest.followersDueAt })
+    const told = columnsOf(digests, ['id', 'authorsVersion'])
+    await raiseReplies(tx, told)
+    await raiseReactions(tx, told)
+    for (const { id, followersDueAt } of digests.filter(digest => digest.hasPosts)) {
+      await notifyFollowers(tx, { episodeId: id, type: 'program_posts', runAt: followersDueAt })
     }
-    await tx.query(
-      `UPDATE episode_digests SET authors_version = greatest(authors_version, $2)
-       WHERE episode_id = $1`,
-      [episodeId, digest.version]
-    )
+    await markDigested(tx, digests)
   })
 }

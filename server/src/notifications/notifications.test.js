@@ -64,8 +64,8 @@ describe('grouping', () => {
 
     await Promise.all(crowd.map(author => episode.post(author, 'Goat!')))
     const waiting = await server.db.row(
-      `SELECT count(*) FROM graphile_worker.jobs WHERE key LIKE $1`,
-      [`%${episode.id}`]
+      `SELECT count(*) FROM graphile_worker.jobs WHERE task_identifier = ANY($1)`,
+      [['digest_episodes', 'tell_followers']]
     )
     assert.equal(waiting.count, 1)
     await assertTold(fan, [{ id: told.id, postId: first.id, count: 20, countCapped: true }])

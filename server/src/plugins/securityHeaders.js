@@ -1,11 +1,12 @@
-import helmet from '@fastify/helmet'
 import fp from 'fastify-plugin'
+import helmet from 'helmet'
 
 // react-native-web adds an empty <style> and fills it from script. This is the hash of nothing.
 const EMPTY_STYLE = `'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='`
 
 export const securityHeaders = fp(async app => {
-  await app.register(helmet, {
+  // Built once. @fastify/helmet builds it again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -29,6 +30,6 @@ export const securityHeaders = fp(async app => {
   // Most replies are one person's. The routes whose replies may be kept say so.
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store')
-    done()
+    setHeaders(request.raw, reply.raw, done)
   })
 })

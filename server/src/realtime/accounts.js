@@ -53,6 +53,8 @@ export function watchAccounts(hub) {
         throw error
       })
       const live = keyBy(sessions, session => session.id)
+      // A batch that was read before a block must not arrive after the word to reload.
+      await hub.airtime.untilSent()
       for (const socket of checking) {
         const session = live[socket.data.sessionId]
         if (!session) socket.disconnect(true)

@@ -1,38 +1,48 @@
-// Broadcasting can use any amount of the process, and Node accepts one new connection for each
-// pass of its event loop. Back-to-back broadcasts would starve the very writes that they carry. So
-// large ones take turns, and an overloaded process sends fewer, fuller batches instead.
-import { setTimeout as delay } from 'node:timers/promises'
+// Sending to a crowd can use any amount of the process, while a write needs a pass of the event
+// loop for each of its statements, and Node accepts one new connection in a pass. So crowds take
+// turns, and each is sent to a slice at a time. An overloaded process sends fewer, fuller batches,
+// and goes on answering the writes that fill them.
+import { setImmediate as nextPass } from 'node:timers/promises'
 
-import { Mutex } from 'es-toolkit'
+import { chunk, Mutex } from 'es-toolkit'
 
-const SOCKETS_WITHOUT_A_TURN = 50
-const IDLE_MS = 2
+const SOCKETS_IN_A_SLICE = 100
 
-// Waits until the process has nothing else to do, or for `atMostMs`.
-async function giveWay(atMostMs) {
-  const until = performance.now() + atMostMs
-  const before = performance.eventLoopUtilization()
-  while (performance.now() < until && performance.eventLoopUtilization(before).idle < IDLE_MS) {
-    await delay(1)
-  }
-}
-
-export function shareAirtime() {
+export function shareAirtime(io) {
   const turn = new Mutex()
+  let sending
 
-  // Reading waits for the turn too, so that what is sent is fresh.
-  return async function broadcast({ sockets, read, send }) {
-    if (sockets <= SOCKETS_WITHOUT_A_TURN) return send(await read())
-    await turn.acquire()
-    try {
-      const news = await read()
-      const began = performance.now()
-      send(news)
-      // Each socket's later events are written when its first write has called back.
-      await new Promise(resolve => process.nextTick(resolve))
-      await giveWay(performance.now() - began)
-    } finally {
-      turn.release()
+  async function send(audience, groups) {
+    let inSlice = 0
+    for (const { sockets, events } of groups) {
+      for (const some of chunk(sockets, SOCKETS_IN_A_SLICE)) {
+        if (inSlice + some.length > SOCKETS_IN_A_SLICE) {
+          await nextPass()
+          inSlice = 0
+        }
+        inSlice += some.length
+        const ids = some.filter(socket => audience.has(socket)).map(socket => socket.id)
+        // To Socket.IO, an empty list means everyone.
+        if (ids.length > 0) for (const event of events) io.to(ids).emit(...event)
+      }
     }
+  }
+
+  return {
+    // `readGroups` gives `{ sockets, events }` for each group in `audience`, a set that sockets may
+    // leave meanwhile. It waits for the turn too, so that what is sent is fresh.
+    async broadcast(audience, readGroups) {
+      if (audience.size <= SOCKETS_IN_A_SLICE) return send(audience, await readGroups())
+      await turn.acquire()
+      try {
+        sending = send(audience, await readGroups())
+        await sending
+      } finally {
+        turn.release()
+      }
+    },
+
+    // What is emitted right after this overtakes nothing that had been read before.
+    untilSent: () => sending
   }
 }

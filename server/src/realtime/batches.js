@@ -1,4 +1,5 @@
 // Turns what a room read from the feed into the events that each of its listeners gets.
+import { groupBy } from 'es-toolkit'
 
 const EVENTS = ['post:new', 'post:update', 'post:removed', 'reaction:update', 'poll:update']
 
@@ -13,9 +14,8 @@ const singledOut = change => [
   toldOfRemoval(change) ? [toldOfRemoval(change)] : []
 ]
 
-// Maps users to a key that is equal for those who get the same events. Most are not in it, and
-// get what `eventsFor` gives with no user.
-export function audienceKeys(changes) {
+// Maps users to a key that is equal for those who get the same events. Most are not in it.
+function audienceKeys(changes) {
   const keys = new Map()
   changes.flatMap(singledOut).forEach((userIds, reason) => {
     for (const userId of userIds) keys.set(userId, `${keys.get(userId) ?? ''} ${reason}`)
@@ -24,7 +24,7 @@ export function audienceKeys(changes) {
 }
 
 // Gives `[event, items]` for each event that has any.
-export function eventsFor(changes, userId) {
+function itemsFor(changes, userId) {
   const items = Object.fromEntries(EVENTS.map(event => [event, []]))
 
   for (const change of changes) {
@@ -48,4 +48,17 @@ export function eventsFor(changes, userId) {
     }
   }
   return Object.entries(items).filter(([, each]) => each.length > 0)
+}
+
+// Sockets that may see the same things share their batches. Only the last has the cursor.
+export function groupsFor(sockets, { episodeId, changes, cursor }) {
+  const keys = audienceKeys(changes)
+  const groups = groupBy(sockets, socket => keys.get(socket.data.userId) ?? 'the rest')
+  return Object.values(groups).map(group => ({
+    sockets: group,
+    events: itemsFor(changes, group[0].data.userId).map(([event, items], index, { length }) => [
+      event,
+      { episodeId, items, ...(index === length - 1 && { cursor }) }
+    ])
+  }))
 }

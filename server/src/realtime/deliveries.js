@@ -6,7 +6,7 @@ import { readDelivery } from '../notifications/read.js'
 import { roomOf } from './accounts.js'
 
 // Each is encoded for one person, and a show's thousands must not hold up its room.
-const SENT_IN_A_TURN = 250
+const SENT_IN_A_TURN = 50
 
 // Sends new notifications to those who are connected here. A missed one is still in their list.
 export async function deliver({ io, db, log }, deliveryId) {

@@ -1,11 +1,14 @@
 // Sending costs about the same for each event and socket, whatever the event holds. So the fuller
 // a room, the fewer and larger its batches. Posts wait least, then counts, then the dial.
-import { clamp } from 'es-toolkit'
+import { clamp, random } from 'es-toolkit'
+
+// Or every section of a room would have its heaviest tick in the same round.
+const upTo = ms => ms * random(0.75, 1)
 
 export const paceFor = sockets => ({
   postsMs: clamp(sockets / 30, 50, 500),
-  countsMs: sockets < 200 ? 0 : Math.max(Math.min(sockets / 3, 1000), sockets / 10),
-  statsMs: clamp(sockets, 1000, 4000)
+  countsMs: sockets < 200 ? 0 : upTo(Math.max(Math.min(sockets / 3, 1000), sockets / 8)),
+  statsMs: upTo(clamp(sockets, 1000, 4000))
 })
 
 // A room with more sockets than this on one process is served in sections, one after another.

@@ -12,15 +12,15 @@ export function paced({ log, signal }, restMs, work) {
     running = true
     while (wanted && !signal.aborted) {
       wanted = false
-      let rest = delay(restMs(), undefined, { ref: false })
+      let rest = restMs()
       try {
         await work()
       } catch (error) {
         if (!signal.aborted) log.warn(`Live updates are paused: ${error.message}`)
         wanted = true
-        rest = delay(RETRY_MS, undefined, { ref: false })
+        rest = RETRY_MS
       }
-      await rest
+      await delay(rest, undefined, { ref: false })
     }
     running = false
   }

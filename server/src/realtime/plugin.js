@@ -1,6 +1,8 @@
 import fastifyPlugin from 'fastify-plugin'
 import { Server } from 'socket.io'
 
+import { batchedReads } from '../db/batchedReads.js'
+import { readFeedChanges } from '../timeline/index.js'
 import { watchAccounts } from './accounts.js'
 import { shareAirtime } from './airtime.js'
 import { CONNECTION_OPTIONS, watchConnections } from './connections.js'
@@ -11,9 +13,11 @@ import { CHANNELS } from './wake.js'
 
 export default fastifyPlugin(async function realtime(app) {
   const closing = new AbortController()
+  const io = new Server(app.server, CONNECTION_OPTIONS)
   const hub = {
-    io: new Server(app.server, CONNECTION_OPTIONS),
-    broadcast: shareAirtime(),
+    io,
+    airtime: shareAirtime(io),
+    readFeed: batchedReads(asked => readFeedChanges(app.db, asked)),
     db: app.db,
     databaseUrl: app.settings.databaseUrl,
     log: app.log,

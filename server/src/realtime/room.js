@@ -29,8 +29,7 @@ export class Room {
     if (place < 0) place = this.#sections.length
     // An empty section has stopped reading, so it starts afresh.
     if (!this.#sections[place]?.sockets.size) {
-      const name = `episode:${this.episodeId}${place > 0 ? `:${place}` : ''}`
-      this.#sections[place] = new Section(this.#hub, this, name, head)
+      this.#sections[place] = new Section(this.#hub, this, head)
     }
     this.#sections[place].add(socket)
     this.#seats.set(socket, this.#sections[place])

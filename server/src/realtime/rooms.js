@@ -1,6 +1,6 @@
-import DataLoader from 'dataloader'
 import { z } from 'zod'
 
+import { batchedReads } from '../db/batchedReads.js'
 import { ApiError, notFound, unavailable } from '../http/errors.js'
 import { idSchema } from '../http/schemas.js'
 import { readFeedHeads } from '../timeline/index.js'
@@ -19,11 +19,7 @@ export function openRooms(hub) {
   const rooms = new Map()
   const recount = countListeners(hub, rooms)
   // After a restart thousands join in the same second.
-  const heads = new DataLoader(asked => readFeedHeads(hub.db, asked), {
-    cache: false,
-    maxBatchSize: 500,
-    batchScheduleFn: setImmediate
-  })
+  const readHead = batchedReads(asked => readFeedHeads(hub.db, asked))
 
   function leave(socket, episodeId) {
     if (!socket.data.episodeIds.delete(episodeId)) return
@@ -37,7 +33,7 @@ export function openRooms(hub) {
     if (!episodeIds.has(episodeId) && episodeIds.size >= ROOMS_PER_SOCKET) throw tooManyRooms()
     episodeIds.add(episodeId)
     try {
-      const head = await heads.load({ episodeId, userId })
+      const head = await readHead({ episodeId, userId })
       if (!head) throw notFound()
       // It may have left again while we were reading.
       if (!episodeIds.has(episodeId)) return

@@ -1,8 +1,8 @@
-import { groupBy, isEqual } from 'es-toolkit'
+import { isEqual } from 'es-toolkit'
 
 import { readEpisode } from '../episodes/index.js'
-import { readFeedChanges, readVoters } from '../timeline/index.js'
-import { audienceKeys, eventsFor } from './batches.js'
+import { readVoters } from '../timeline/index.js'
+import { groupsFor } from './batches.js'
 import { paceFor } from './pace.js'
 import { paced } from './paced.js'
 
@@ -19,8 +19,7 @@ export class Section {
   #lastStats
   #reminder
 
-  constructor(hub, room, name, head) {
-    this.name = name
+  constructor(hub, room, head) {
     this.#hub = hub
     this.#room = room
     this.#record = head.record
@@ -34,14 +33,12 @@ export class Section {
 
   add(socket) {
     this.sockets.add(socket)
-    socket.join(this.name)
     // The newcomer needs the number listening even if it stays the same.
     this.#lastStats = undefined
   }
 
   remove(socket) {
     this.sockets.delete(socket)
-    socket.leave(this.name)
   }
 
   listenersCounted() {
@@ -51,21 +48,18 @@ export class Section {
   async #tick() {
     clearTimeout(this.#reminder)
     if (this.sockets.size === 0) return
-    await this.#hub.broadcast({
-      sockets: this.sockets.size,
-      read: () => this.#read(),
-      send: news => this.#send(news)
-    })
+    await this.#hub.airtime.broadcast(this.sockets, async () => this.#address(await this.#read()))
   }
 
   async #read() {
-    const { db } = this.#hub
+    const { db, readFeed } = this.#hub
     const { episodeId } = this.#room
     const now = performance.now()
     const withCounts = now >= this.#dueAt.counts
     const withStats = now >= this.#dueAt.stats && this.#room.listeners > 0
 
-    const feed = await readFeedChanges(db, episodeId, {
+    const feed = await readFeed({
+      episodeId,
       bodies: this.#sent.bodies,
       counts: withCounts ? this.#sent.counts : null,
       dial: withStats ? this.#sent.dial : null
@@ -84,10 +78,8 @@ export class Section {
     return { feed, now, withCounts, withStats }
   }
 
-  #send({ feed, now, withCounts, withStats }) {
-    // Once empty it is replaced, and its name may already be another's.
-    if (this.sockets.size === 0) return
-
+  // Moves on past what was read, and gives the events for each group of sockets.
+  #address({ feed, now, withCounts, withStats }) {
     const pace = paceFor(this.#room.size)
     this.#record = feed.record
     this.#sent.bodies = feed.version
@@ -100,49 +92,28 @@ export class Section {
       this.#dueAt.stats = now + pace.statsMs
     }
 
+    const { episodeId } = this.#room
+    const forAll = feed.episode ? [['episode:update', { episodeId, items: [feed.episode] }]] : []
+    if (feed.shown) {
+      if (withStats) forAll.push(...this.#statsEvents(feed))
+      this.#remindOfHeldBack(feed.version)
+    }
+
     // Those who have reported the program stay in the room, and hear nothing until it is back.
     const barred = new Set(feed.keptFrom)
-    const { true: outside = [], false: present = [] } = groupBy([...this.sockets], socket =>
-      barred.has(socket.data.userId)
-    )
-    const everyone = this.#hub.io.to(this.name).except(outside.map(socket => socket.id))
-    const { episodeId } = this.#room
-
-    if (feed.episode) everyone.emit('episode:update', { episodeId, items: [feed.episode] })
-    if (!feed.shown) return
-    if (withStats) this.#sendStats(everyone, feed)
-    this.#sendChanges(
-      everyone,
-      present,
-      feed.changes,
-      withCounts ? String(feed.version) : undefined
-    )
-    this.#remindOfHeldBack(feed.version)
+    const present = [...this.sockets].filter(socket => !barred.has(socket.data.userId))
+    const changes = feed.shown ? feed.changes : []
+    const cursor = withCounts ? String(feed.version) : undefined
+    return groupsFor(present, { episodeId, changes, cursor })
+      .map(({ sockets, events }) => ({ sockets, events: [...forAll, ...events] }))
+      .filter(({ events }) => events.length > 0)
   }
 
-  #sendStats(everyone, { buckets: items, startAt, version }) {
+  #statsEvents({ buckets: items, startAt, version }) {
     const { episodeId, listeners } = this.#room
-    if (items.length === 0 && isEqual(this.#lastStats, { listeners, startAt })) return
+    if (items.length === 0 && isEqual(this.#lastStats, { listeners, startAt })) return []
     this.#lastStats = { listeners, startAt }
-    everyone.emit('episode:stats', { episodeId, items, listeners, startAt, version })
-  }
-
-  // Each group of sockets that may see the same things gets its own batches, encoded once.
-  #sendChanges(everyone, sockets, changes, cursor) {
-    const { episodeId } = this.#room
-    const send = (audience, events) =>
-      events.forEach(([event, items], index) => {
-        const isLast = index === events.length - 1
-        audience.emit(event, { episodeId, items, ...(isLast && { cursor }) })
-      })
-
-    const keys = audienceKeys(changes)
-    const apart = sockets.filter(socket => keys.has(socket.data.userId))
-    send(everyone.except(apart.map(socket => socket.id)), eventsFor(changes))
-    for (const group of Object.values(groupBy(apart, socket => keys.get(socket.data.userId)))) {
-      const audience = this.#hub.io.to(group.map(socket => socket.id))
-      send(audience, eventsFor(changes, group[0].data.userId))
-    }
+    return [['episode:stats', { episodeId, items, listeners, startAt, version }]]
   }
 
   // No further write may come to wake us for what this tick left for later.

@@ -9,7 +9,10 @@ export const CHANNELS = {
 
 const wake = (tx, channel, id) => tx.query('SELECT pg_notify($1, $2::uuid::text)', [channel, id])
 
-// After an episode was corrected or removed, or its feed moved on.
+// SQL, for the statement that moves an episode's feed on.
+export const wakingEpisode = id => `pg_notify('${CHANNELS.episode}', ${id}::text)`
+
+// After an episode was corrected or removed.
 export const wakeEpisodeRecord = (tx, episodeId) => wake(tx, CHANNELS.episode, episodeId)
 
 // After a session ended, or the user's status, role or view changed.

@@ -1,4 +1,5 @@
 // The feed as a room reads it: once for everyone, with who may not see each change.
+import { columnsOf, listParameter } from '../../db/lists.js'
 import {
   ANYONE,
   episodeVisible,
@@ -21,17 +22,18 @@ const READ_HEADS = {
       SELECT to_json(head) FROM (
         SELECT ${HEAD} FROM episodes episode
         WHERE id = given.episode_id AND ${episodeVisible('given.user_id', 'episode')}) head) AS head
-    FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS given (episode_id, user_id, place)
+    FROM unnest(${listParameter(1, 'uuid')}, ${listParameter(2, 'uuid')})
+      WITH ORDINALITY AS given (episode_id, user_id, place)
     ORDER BY place`
 }
 
 // For each `{ episodeId, userId }`, where the feed stands, or null if that user can't see it.
 export async function readFeedHeads(db, asked) {
-  const params = [asked.map(ask => ask.episodeId), asked.map(ask => ask.userId)]
-  return (await db.rows(READ_HEADS, params)).map(row => row.head)
+  const rows = await db.rows(READ_HEADS, columnsOf(asked, ['episodeId', 'userId']))
+  return rows.map(row => row.head)
 }
 
-const BODY_CHANGED = 'greatest(post.seq, post.body_version) > $2'
+const BODY_CHANGED = 'greatest(post.seq, post.body_version) > sent.bodies'
 
 const CHANGE = jsonObject({
   postId: 'post.id',
@@ -39,18 +41,19 @@ const CHANGE = jsonObject({
   shown: postVisible(ANYONE, 'post'),
   keptFrom: `ARRAY(${viewersKeptFromPost('post')})`,
   body: `CASE WHEN ${BODY_CHANGED} THEN ${jsonObject({
-    isNew: 'post.seq > $2',
+    isNew: 'post.seq > sent.bodies',
     post: `CASE WHEN post.status <> 'deleted' THEN ${postJson(ANYONE, 'post')} END`,
     quoteKeptFrom: `(SELECT ARRAY(${viewersKeptFromPost('parent')})
       FROM posts parent WHERE parent.id = post.reply_to_id)`
   })} END`,
-  reactionCounts: 'CASE WHEN post.reactions_version > $3 THEN post.reaction_counts END',
-  poll: `CASE WHEN post.poll_version > $3 THEN (
+  reactionCounts: 'CASE WHEN post.reactions_version > sent.counts THEN post.reaction_counts END',
+  poll: `CASE WHEN post.poll_version > sent.counts THEN (
     SELECT ${jsonObject({ id: 'poll.id', closed: pollClosed('poll'), counts: 'poll.counts' })}
     FROM polls poll WHERE poll.post_id = post.id) END`
 })
 
-// Bounding the versions on both sides lets PostgreSQL keep one plan for every tick.
+// Bounding the versions on both sides, and the limit, keep the one plan that serves every tick on
+// the indexes.
 const READ_CHANGES = {
   name: 'read-feed-changes',
   text: `
@@ -59,17 +62,22 @@ const READ_CHANGES = {
       to_json(ARRAY(
         SELECT ${CHANGE} FROM posts post
         WHERE post.episode_id = episode.id
-          AND post.version > coalesce($3::integer, $2::integer) AND post.version <= episode.version
+          AND post.version > coalesce(sent.counts, sent.bodies) AND post.version <= episode.version
+          AND (sent.counts IS NOT NULL OR ${BODY_CHANGED})
         ORDER BY post.version)) AS changes,
-      CASE WHEN $4::integer IS NOT NULL THEN ${dialStart('episode')} END AS start_at,
-      CASE WHEN $4 < episode.version THEN ${bucketsHaving('episode', 'max(bucket.version) > $4')}
-        ELSE '[]' END AS buckets
-    FROM episodes episode WHERE id = $1`
+      CASE WHEN sent.dial IS NOT NULL THEN ${dialStart('episode')} END AS start_at,
+      CASE WHEN sent.dial < episode.version
+        THEN ${bucketsHaving('episode', 'max(bucket.version) > sent.dial')} ELSE '[]' END AS buckets
+    FROM unnest(${listParameter(1, 'uuid')}, ${[2, 3, 4].map(at => listParameter(at, 'integer'))})
+      WITH ORDINALITY AS sent (feed_id, bodies, counts, dial, place)
+    LEFT JOIN LATERAL (SELECT * FROM episodes WHERE id = feed_id LIMIT 1) episode ON true
+    ORDER BY place`
 }
 
-// What changed after the version given for each part. Counts and the dial may be left for later.
-export const readFeedChanges = (db, episodeId, { bodies, counts, dial }) =>
-  db.row(READ_CHANGES, [episodeId, bodies, counts, dial])
+// For each `{ episodeId, bodies, counts, dial }`, what changed after the version given for each
+// part. Counts and the dial may be left for later, with null.
+export const readFeedChanges = (db, asked) =>
+  db.rows(READ_CHANGES, columnsOf(asked, ['episodeId', 'bodies', 'counts', 'dial']))
 
 // Which of the users have voted in which of the polls, as `{ pollId, userIds }`.
 export const readVoters = (db, pollIds, userIds) =>

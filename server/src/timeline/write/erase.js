@@ -1,5 +1,5 @@
+import { columnsOf } from '../../db/lists.js'
 import { changeFeed } from './feed.js'
-import { columnsOf } from './pending.js'
 import { applyReactions } from './reactions.js'
 import { deletePosts } from './removal.js'
 import { changeVotes } from './votes.js'
@@ -43,8 +43,9 @@ async function eraseSomeReactions(tx, feed, userId) {
      ORDER BY post_id LIMIT ${SLICE.reactions}`,
     [feed.episode.id, userId]
   )
-  if (reactions.length > 0) await applyReactions(tx, feed, reactions)
-  return reactions.length > 0
+  const changes = reactions.map(reaction => ({ ...reaction, feed }))
+  if (changes.length > 0) await applyReactions(tx, changes)
+  return changes.length > 0
 }
 
 const ERASE_VOTES = `

@@ -1,47 +1,65 @@
-import { setImmediate as nextTurn } from 'node:timers/promises'
+import { setImmediate as nextTurn, setTimeout as delay } from 'node:timers/promises'
 
-import { uniqBy } from 'es-toolkit'
+import { groupBy, uniqBy } from 'es-toolkit'
 
 const MOST_IN_A_COMMIT = 1000
+// While writes keep coming, a commit begins this often: no sooner, so that each is worth its
+// statements, and no later, so that a slow one holds up only the episodes that are in it.
+const BEAT_MS = 20
 
-// One line of writes for each episode: those that wait while a commit is under way share the next.
-// `commit(episodeId, writes)` sets `reply` or `refusal` on each. Writes with the same `key` are
-// about the same thing, so they go in separate commits, in the order in which they came.
+// Writes that wait together share a commit, whatever their episodes; an episode is in one commit at
+// a time. Writes with the same `key` are about the same thing, so they go in separate commits, in
+// the order in which they came. `commit(writes)` sets `reply` or `refusal` on each, and gives the
+// ids of any episodes that it passed over. Each of those then gets a commit of its own.
 export function createWriteQueue(commit) {
-  const lines = new Map()
+  const waiting = new Set()
+  const busyEpisodes = new Set()
+  let serving = false
 
-  async function commitTogether(episodeId, turns) {
-    try {
-      await commit(
-        episodeId,
-        turns.map(({ write }) => write)
-      )
-      for (const { write, resolve, reject } of turns) {
-        if (write.refusal) reject(write.refusal)
-        else resolve(write.reply)
-      }
-    } catch (error) {
-      for (const { reject } of turns) reject(error)
+  function takeReady() {
+    const ready = [...waiting].filter(({ write }) => !busyEpisodes.has(write.episodeId))
+    const turns = uniqBy(ready, ({ write }) => write.key).slice(0, MOST_IN_A_COMMIT)
+    for (const turn of turns) {
+      waiting.delete(turn)
+      busyEpisodes.add(turn.write.episodeId)
     }
+    return turns
   }
 
-  async function serve(episodeId, line) {
-    do {
-      // Lets in the requests that have already arrived.
-      await nextTurn()
-      const turns = uniqBy([...line], ({ write }) => write.key).slice(0, MOST_IN_A_COMMIT)
-      for (const turn of turns) line.delete(turn)
-      await commitTogether(episodeId, turns)
-    } while (line.size > 0)
-    lines.delete(episodeId)
+  function answer({ write, resolve, reject }) {
+    busyEpisodes.delete(write.episodeId)
+    if (write.refusal) reject(write.refusal)
+    else resolve(write.reply)
   }
 
-  return (episodeId, write) =>
+  async function commitTogether(turns) {
+    const writes = turns.map(({ write }) => write)
+    const passedOver = await commit(writes).catch(error => {
+      for (const write of writes) write.refusal = error
+    })
+    for (const [episodeId, own] of Object.entries(groupBy(turns, ({ write }) => write.episodeId))) {
+      if (passedOver?.includes(episodeId)) commitTogether(own)
+      else own.forEach(answer)
+    }
+    serve()
+  }
+
+  async function serve() {
+    if (serving) return
+    serving = true
+    // Lets in the requests that have already arrived.
+    await nextTurn()
+    for (let turns = takeReady(); turns.length > 0; turns = takeReady()) {
+      const beat = delay(BEAT_MS)
+      await Promise.race([commitTogether(turns), beat])
+      if (waiting.size > 0) await beat
+    }
+    serving = false
+  }
+
+  return write =>
     new Promise((resolve, reject) => {
-      if (!lines.has(episodeId)) {
-        lines.set(episodeId, new Set())
-        serve(episodeId, lines.get(episodeId))
-      }
-      lines.get(episodeId).add({ write, resolve, reject })
+      waiting.add({ write, resolve, reject })
+      serve()
     })
 }

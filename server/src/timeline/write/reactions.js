@@ -1,10 +1,11 @@
 import { EMOJI_KEYS, NO_REACTIONS } from '@dialglow/rules/posts'
-import { keyBy, mapValues } from 'es-toolkit'
+import { keyBy, mapValues, uniq } from 'es-toolkit'
 
+import { columnsOf } from '../../db/lists.js'
 import { notFound } from '../../http/errors.js'
 import { inVisibleEpisode, postVisible } from '../../visibility/index.js'
 import { jsonObject, reactionsOf } from '../postJson.js'
-import { columnsOf, pending, withinLimit } from './pending.js'
+import { pending, withinLimit } from './pending.js'
 import { TALLY } from './tally.js'
 
 const CHECK = {
@@ -27,11 +28,11 @@ const APPLY = {
   name: 'apply-reactions',
   text: `
     WITH given AS (
-      SELECT * FROM unnest($4::uuid[], $5::uuid[], $6::text[], $7::boolean[])
-        AS given (post_id, user_id, emoji_key, wanted)),
+      SELECT * FROM unnest($3::timestamptz[], $4::uuid[], $5::uuid[], $6::text[], $7::boolean[])
+        AS given (created_at, post_id, user_id, emoji_key, wanted)),
     added AS (
       INSERT INTO reactions (post_id, user_id, emoji_key, created_at)
-      SELECT post_id, user_id, emoji_key, $3 FROM given WHERE wanted
+      SELECT post_id, user_id, emoji_key, created_at FROM given WHERE wanted
       RETURNING post_id, emoji_key, created_at, 1 AS delta),
     withdrawn AS (
       DELETE FROM reactions WHERE (post_id, user_id, emoji_key) IN (
@@ -39,12 +40,12 @@ const APPLY = {
       RETURNING post_id, emoji_key, created_at, -1 AS delta),
     changed AS (TABLE added UNION ALL TABLE withdrawn),
     ${TALLY}
-    UPDATE posts SET version = $2 + place, reactions_version = $2 + place,
+    UPDATE posts SET version = stamp, reactions_version = stamp,
       reaction_counts = ${jsonObject(
         mapValues(NO_REACTIONS, (_, key) => `(reaction_counts -> '${key}')::integer + net.${key}`)
       )}
     FROM (
-      SELECT post_id, row_number() OVER () AS place,
+      SELECT post_id, ($2::jsonb -> post_id::text)::integer AS stamp,
         ${EMOJI_KEYS.map(key => `sum(CASE emoji_key WHEN '${key}' THEN delta ELSE 0 END) AS ${key}`)}
       FROM changed GROUP BY post_id) net
     WHERE posts.id = net.post_id
@@ -52,19 +53,19 @@ const APPLY = {
 }
 
 // Each change must really be one: a reaction that is wanted is not there yet, and the others are.
-export function applyReactions(tx, feed, changes) {
-  const postCount = new Set(changes.map(change => change.postId)).size
+export function applyReactions(tx, changes) {
+  const byPost = keyBy(changes, change => change.postId)
   return tx.rows(APPLY, [
-    feed.episode.id,
-    feed.reserve(postCount),
-    feed.now,
+    uniq(changes.map(({ feed }) => feed.episode.id)),
+    mapValues(byPost, ({ feed }) => feed.reserve(1) + 1),
+    changes.map(({ feed }) => feed.now),
     ...columnsOf(changes, ['postId', 'userId', 'emojiKey', 'wanted'])
   ])
 }
 
 const reactionKey = ({ postId, userId }, emojiKey) => `${postId} ${userId} ${emojiKey}`
 
-export async function setReactions(tx, feed, writes) {
+export async function setReactions(tx, writes) {
   const checks = await tx.rows(CHECK, columnsOf(writes, ['postId', 'userId']))
   writes.forEach((write, index) => {
     write.reply = checks[index].before
@@ -80,7 +81,7 @@ export async function setReactions(tx, feed, writes) {
 
   const changes = pending(asked)
   if (changes.length === 0) return
-  const counted = keyBy(await applyReactions(tx, feed, changes), row => row.postId)
+  const counted = keyBy(await applyReactions(tx, changes), row => row.postId)
 
   // Writes that share a commit share a version, so each is answered with the state after them all.
   const applied = new Map(changes.map(write => [reactionKey(write, write.emojiKey), write.wanted]))

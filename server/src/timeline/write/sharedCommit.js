@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache'
 
 import { notFound, suspended, unauthorized } from '../../http/errors.js'
 import { noteTimelineActivity } from '../../notifications/index.js'
-import { changeFeed } from './feed.js'
+import { changeFeeds } from './feed.js'
 import { pending } from './pending.js'
 import { addPosts } from './posts.js'
 import { createWriteQueue } from './queue.js'
@@ -36,16 +36,26 @@ async function holdWriters(tx, writes) {
 }
 
 // Each step takes all the writes of its kind, so a commit costs a few statements whatever its size.
-async function commit(tx, episodeId, writes) {
+async function runSteps(tx, writes) {
+  for (const step of [addPosts, setReactions, castVotes]) {
+    const own = pending(writes).filter(write => write.step === step)
+    if (own.length > 0) await step(tx, own)
+  }
+  const withNews = uniq(writes.filter(write => write.isNews).map(({ feed }) => feed.episode))
+  if (withNews.length > 0) await noteTimelineActivity(tx, withNews)
+}
+
+// Gives the ids of the episodes that it passed over.
+async function commit(tx, writes) {
+  const episodeIds = uniq(writes.map(write => write.episodeId))
   await holdWriters(tx, writes)
-  await changeFeed(tx, episodeId, async feed => {
-    for (const step of [addPosts, setReactions, castVotes]) {
-      const own = pending(writes).filter(write => write.step === step)
-      if (own.length > 0) await step(tx, feed, own)
-    }
-    if (writes.some(write => write.isNews)) {
-      await noteTimelineActivity(tx, { episodeId, afterVersion: feed.episode.version })
-    }
+  return changeFeeds(tx, episodeIds, async feeds => {
+    if (episodeIds.length === 1 && feeds.length === 0) throw notFound()
+    const feedOf = keyBy(feeds, feed => feed.episode.id)
+    for (const write of writes) write.feed = feedOf[write.episodeId]
+    const taken = writes.filter(write => write.feed)
+    await runSteps(tx, taken)
+    return episodeIds.filter(id => !feedOf[id])
   })
 }
 
@@ -61,9 +71,7 @@ const episodeFinder = (db, sql) =>
   })
 
 export function createSharedCommits(db) {
-  const submit = createWriteQueue((episodeId, writes) =>
-    db.transaction(tx => commit(tx, episodeId, writes))
-  )
+  const submit = createWriteQueue(writes => db.transaction(tx => commit(tx, writes)))
   const episodeOfPost = episodeFinder(db, 'SELECT episode_id FROM posts WHERE id = $1')
   const episodeOfPoll = episodeFinder(
     db,
@@ -74,17 +82,17 @@ export function createSharedCommits(db) {
     post({ episodeId, userId, input }) {
       const postId = randomUUID()
       const key = `post ${userId} ${input.clientId ?? postId}`
-      return submit(episodeId, { ...input, step: addPosts, key, userId, postId })
+      return submit({ ...input, step: addPosts, key, episodeId, userId, postId })
     },
     async react({ postId, userId, emojiKey, wanted }) {
       const key = `${emojiKey} ${userId} ${postId}`
       const write = { step: setReactions, key, userId, postId, emojiKey, wanted }
-      return submit(await episodeOfPost.fetch(postId), write)
+      return submit({ ...write, episodeId: await episodeOfPost.fetch(postId) })
     },
     async vote({ pollId, userId, optionIndex }) {
       const key = `vote ${userId} ${pollId}`
       const write = { step: castVotes, key, userId, pollId, optionIndex }
-      return submit(await episodeOfPoll.fetch(pollId), write)
+      return submit({ ...write, episodeId: await episodeOfPoll.fetch(pollId) })
     }
   }
 }

@@ -1,9 +1,10 @@
 import { problem } from '@dialglow/rules/problems'
 
+import { columnsOf } from '../../db/lists.js'
 import { ApiError, invalid, notFound } from '../../http/errors.js'
 import { readPolls } from '../read/polls.js'
 import { restamp } from './feed.js'
-import { columnsOf, pending } from './pending.js'
+import { byFeed, pending } from './pending.js'
 
 function refusalOf(poll, optionIndex) {
   if (!poll) return notFound()
@@ -34,20 +35,20 @@ export async function changeVotes(tx, feed, change, params) {
   await restamp(tx, feed, 'poll', ...columnsOf(polls, ['postId']))
 }
 
-export async function castVotes(tx, feed, writes) {
+const ADD_VOTES = `
+  INSERT INTO votes (poll_id, user_id, option_index)
+  SELECT * FROM unnest($1::uuid[], $2::uuid[], $3::smallint[])
+  RETURNING poll_id, option_index, 1 AS delta`
+
+export async function castVotes(tx, writes) {
   const before = await readPolls(tx, writes)
   writes.forEach((write, index) => (write.refusal = refusalOf(before[index], write.optionIndex)))
 
   const votes = pending(writes)
   if (votes.length === 0) return
-  await changeVotes(
-    tx,
-    feed,
-    `INSERT INTO votes (poll_id, user_id, option_index)
-     SELECT * FROM unnest($1::uuid[], $2::uuid[], $3::smallint[])
-     RETURNING poll_id, option_index, 1 AS delta`,
-    columnsOf(votes, ['pollId', 'userId', 'optionIndex'])
-  )
+  for (const [feed, own] of byFeed(votes)) {
+    await changeVotes(tx, feed, ADD_VOTES, columnsOf(own, ['pollId', 'userId', 'optionIndex']))
+  }
 
   const after = await readPolls(tx, votes)
   votes.forEach((write, index) => (write.reply = after[index]))
