@@ -8,6 +8,7 @@ CREATE TABLE users (
   role text NOT NULL DEFAULT 'listener' CHECK (role IN ('listener', 'operator')),
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'suspended', 'deleted')),
   suspension_reason text,
+  status_changed_at timestamptz NOT NULL DEFAULT now(),
   -- Rises whenever what this user may see changes.
   view integer NOT NULL DEFAULT 0,
   guidelines_accepted_at timestamptz,
@@ -19,7 +20,7 @@ CREATE UNIQUE INDEX users_one_phone ON users (phone) WHERE status <> 'deleted';
 -- Partial, so that changing a handle does not lock the row against foreign-key checks.
 CREATE UNIQUE INDEX users_one_handle ON users (handle_key) WHERE handle_key IS NOT NULL;
 CREATE INDEX users_deleted ON users (id) WHERE status = 'deleted';
-CREATE INDEX users_suspended ON users (id) WHERE status = 'suspended';
+CREATE INDEX users_suspended ON users (status_changed_at, id) WHERE status = 'suspended';
 CREATE INDEX users_operators ON users (id) WHERE role = 'operator';
 
 CREATE TABLE sessions (

@@ -6,6 +6,7 @@ CREATE TABLE programs (
   name_loose text COLLATE "C" NOT NULL,
   genre text NOT NULL,
   day_note text NOT NULL DEFAULT '',
+  day_note_by uuid REFERENCES users ON DELETE SET NULL,
   time_zone text NOT NULL DEFAULT 'UTC',
   slot jsonb,
   -- When the slot's first broadcast with no episode yet starts. Null means "from now on".
@@ -27,6 +28,7 @@ CREATE INDEX programs_recent ON programs (last_post_at, id) WHERE status = 'visi
 CREATE INDEX programs_new ON programs (created_at, id) WHERE status = 'visible';
 CREATE INDEX programs_slots ON programs (slot_next_at) WHERE slot IS NOT NULL;
 CREATE INDEX ON programs (creator_id);
+CREATE INDEX ON programs (day_note_by);
 
 -- Every ending of every loose key, in order, so that "anywhere in the name" is one range of an
 -- index, from a single character up.
@@ -87,5 +89,10 @@ CREATE TABLE episodes (
 );
 CREATE UNIQUE INDEX episodes_one_air_date ON episodes (program_id, air_date) WHERE status = 'visible';
 CREATE INDEX episodes_by_program ON episodes (program_id, slot_date);
-CREATE INDEX episodes_by_start ON episodes (start_at) WHERE status = 'visible';
 CREATE INDEX ON episodes (created_by);
+
+-- By way of UTC, since an index may not depend on the session's time zone.
+CREATE FUNCTION minutes_after(start timestamptz, minutes integer) RETURNS timestamptz
+  IMMUTABLE RETURN timezone('UTC', timezone('UTC', start) + make_interval(mins => minutes));
+CREATE INDEX episodes_on_air ON episodes (start_at, minutes_after(start_at, duration_minutes))
+  WHERE status = 'visible';

@@ -46,6 +46,7 @@ CREATE TABLE reactions (
   PRIMARY KEY (post_id, user_id, emoji_key)
 );
 CREATE INDEX ON reactions (user_id, post_id);
+CREATE INDEX reactions_latest ON reactions (post_id, created_at);
 CREATE INDEX ON reactions USING brin (created_at);
 
 CREATE TABLE polls (

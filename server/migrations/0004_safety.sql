@@ -28,8 +28,12 @@ CREATE INDEX ON reports (reporter_id, target_type, target_id);
 CREATE UNIQUE INDEX reports_one_open ON reports (target_type, target_id, reporter_id)
   WHERE status = 'open';
 CREATE INDEX reports_queue ON reports (target_id, created_at, id) WHERE status = 'open';
-CREATE INDEX ON reports (target_id, target_type);
-CREATE INDEX ON reports (author_id);
+CREATE INDEX ON reports (target_id, target_type, reporter_id);
+-- The reports that are reviewed together, in the order in which an operator reads them.
+CREATE INDEX reports_of_case ON reports
+  (target_id, coalesce(reviewed_at, 'infinity'), (note IS NULL), (reason <> 'danger'), created_at)
+  INCLUDE (reason, reviewed_at);
+CREATE INDEX ON reports (author_id, status);
 CREATE INDEX ON reports (reviewer_id);
 
 -- Holds no copy of anyone's words: the log names its targets as they are when it is read.

@@ -21,4 +21,5 @@ CREATE TABLE request_votes (
   PRIMARY KEY (request_id, user_id)
 );
 CREATE INDEX ON request_votes (user_id, created_at, request_id);
-CREATE INDEX request_votes_notes ON request_votes (request_id, created_at) WHERE note IS NOT NULL;
+CREATE INDEX request_votes_notes ON request_votes (request_id, created_at, user_id)
+  WHERE note IS NOT NULL;

@@ -1,7 +1,7 @@
 import { MAX_DURATION_MINUTES } from '@dialglow/rules/episodes'
 
 export const endOfEpisode = episode =>
-  `${episode}.start_at + make_interval(mins => ${episode}.duration_minutes)`
+  `minutes_after(${episode}.start_at, ${episode}.duration_minutes)`
 
 // The bound on start_at is implied by the rest, and lets the index skip all older episodes.
 export const episodeOnAir = episode => `(${episode}.status = 'visible'

@@ -2,6 +2,7 @@ import { problem } from '@dialglow/rules/problems'
 import { storableString } from '@dialglow/rules/text'
 import { z } from 'zod'
 
+import { limitTo } from '../db/planning.js'
 import { invalid } from './errors.js'
 
 const badCursor = field => invalid(field, problem('invalid', 'Not a cursor that this list gave.'))
@@ -26,7 +27,7 @@ export async function readPage(db, { sql, params = [], keys, descending }, { cur
       `SELECT page.*, ARRAY[${keys.map(key => `${key}::text`)}] AS page_key FROM (${sql}) page
        ${cursor ? `WHERE (${keys}) ${descending ? '<' : '>'} (${placeholders})` : ''}
        ORDER BY ${keys.map(key => (descending ? `${key} DESC` : key))}
-       LIMIT $${params.length + 1}`,
+       ${limitTo(`$${params.length + 1}`)}`,
       [...params, limit + 1, ...after]
     )
     .catch(error => {

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { lookUp } from '../db/planning.js'
 import { notFound } from '../http/errors.js'
 import { readPage } from '../http/paging.js'
 import { meetupVisible, programVisible, userVisible } from '../visibility/index.js'
@@ -33,22 +34,25 @@ export const attendeeSchema = z.object({
   joinedAt: z.string()
 })
 
-// Every meetup that the viewer, $1, may see. No venue leaves the database except through this.
-const VISIBLE_MEETUPS = `
-  SELECT meetup.id, program_id, program.name program_name, host_id, host.handle host_handle,
-    title, description, starts_at, meetup.time_zone, area, capacity, attendee_count,
-    meetup.created_at,
+const STATUS = `CASE WHEN meetup.status = 'planned' AND starts_at <= now() THEN 'done'
+  ELSE meetup.status END`
+
+// Those of `meetups` that the viewer, $1, may see. No venue leaves the database except through this.
+const visibleAmong = (meetups, ...columns) => `
+  SELECT ${['meetup.id', ...columns]}, program_id, host_id, title, description, starts_at, time_zone,
+    area, capacity, attendee_count, created_at, ${STATUS} status,
+    (SELECT name FROM programs WHERE id = program_id) program_name,
+    (SELECT handle FROM users WHERE id = host_id) host_handle,
     CASE WHEN seat.status = 'going' THEN venue_detail END venue_detail,
-    CASE WHEN meetup.status = 'planned' AND starts_at <= now() THEN 'done' ELSE meetup.status END status,
     (seat.status = 'going') IS TRUE attending, (seat.status = 'removed') IS TRUE removed_by_host
-  FROM meetups meetup
-  JOIN programs program ON program.id = program_id
-  JOIN users host ON host.id = host_id
-  LEFT JOIN attendances seat ON seat.meetup_id = meetup.id AND seat.user_id = $1
+  FROM ${meetups} meetup
+  LEFT JOIN ${lookUp('SELECT status FROM attendances WHERE meetup_id = meetup.id AND user_id = $1')}
+    seat ON true
   WHERE ${meetupVisible('$1', 'meetup')} IS TRUE`
 
-export const findMeetup = (db, viewerId, id) =>
-  db.row({ name: 'find-meetup', text: `${VISIBLE_MEETUPS} AND meetup.id = $2` }, [viewerId, id])
+const FIND = { name: 'find-meetup', text: `${visibleAmong('meetups')} AND meetup.id = $2` }
+
+export const findMeetup = (db, viewerId, id) => db.row(FIND, [viewerId, id])
 
 export async function readMeetup(db, viewerId, id) {
   const meetup = await findMeetup(db, viewerId, id)
@@ -63,17 +67,19 @@ export async function requireProgram(db, viewerId, programId) {
 
 export async function listUpcoming(db, viewerId, programId, page) {
   await requireProgram(db, viewerId, programId)
-  const sql = `${VISIBLE_MEETUPS}
+  const sql = `${visibleAmong('meetups')}
     AND program_id = $2 AND meetup.status = 'planned' AND starts_at > now()`
   return readPage(db, { sql, params: [viewerId, programId], keys: ['starts_at', 'id'] }, page)
 }
 
 // Those to come, soonest first, then the rest, latest first.
 export function listMine(db, viewerId, page) {
-  const sql = `
-    SELECT *, status <> 'planned' AS closed,
-      extract(epoch FROM starts_at) * CASE status WHEN 'planned' THEN 1 ELSE -1 END AS turn
-    FROM (${VISIBLE_MEETUPS} AND seat.status = 'going') mine`
+  const mine = `(
+    SELECT meetup.*, ${STATUS} <> 'planned' AS closed,
+      extract(epoch FROM starts_at) * CASE ${STATUS} WHEN 'planned' THEN 1 ELSE -1 END AS turn
+    FROM attendances, ${lookUp('SELECT * FROM meetups WHERE id = meetup_id')} meetup
+    WHERE user_id = $1 AND attendances.status = 'going' ORDER BY closed, turn, id)`
+  const sql = visibleAmong(mine, 'closed', 'turn')
   return readPage(db, { sql, params: [viewerId], keys: ['closed', 'turn', 'id'] }, page)
 }
 
@@ -81,7 +87,7 @@ export function listMine(db, viewerId, page) {
 export function listHiddenSeats(db, viewerId, page) {
   const sql = `
     SELECT meetup.id, starts_at, time_zone
-    FROM attendances seat JOIN meetups meetup ON meetup.id = seat.meetup_id
+    FROM attendances seat, ${lookUp('SELECT * FROM meetups WHERE id = meetup_id')} meetup
     WHERE seat.user_id = $1 AND seat.status = 'going' AND host_id <> $1
       AND meetup.status = 'planned' AND starts_at > now() AND NOT ${meetupVisible('$1', 'meetup')}`
   return readPage(db, { sql, params: [viewerId], keys: ['starts_at', 'id'] }, page)

@@ -1,6 +1,7 @@
 import { OVERDUE_AFTER_HOURS } from '@dialglow/rules/reports'
 import { groupBy, sumBy } from 'es-toolkit'
 
+import { limitTo, lookUp } from '../db/planning.js'
 import { notFound } from '../http/errors.js'
 import { readPage } from '../http/paging.js'
 import { withTargets } from '../reports/targets.js'
@@ -12,10 +13,14 @@ const VERSIONS_SHOWN = 10
 
 const OVERDUE = `status = 'open' AND created_at < now() - interval '${OVERDUE_AFTER_HOURS} hours'`
 
-// Each `report` that is, or was, reviewed together with `first`.
-const SAME_CASE = `reports first JOIN reports report
-  ON (report.target_id, report.target_type) = (first.target_id, first.target_type)
-  AND report.reviewed_at IS NOT DISTINCT FROM first.reviewed_at`
+// The reports that are, or were, reviewed together. A target's id is unique among all kinds.
+const reportsOfCase = (targetId, reviewedAt) => `reports report WHERE target_id = ${targetId}
+  AND coalesce(reviewed_at, 'infinity') = coalesce(${reviewedAt}::timestamptz, 'infinity')`
+
+// The oldest open report on each target stands for all of them.
+const OPEN_CASES = `
+  SELECT DISTINCT ON (target_id) id, created_at, 'open' AS status FROM reports
+  WHERE status = 'open' ORDER BY target_id, created_at, id`
 
 // An operator who is reported doesn't learn by whom.
 export const shieldReporter = (report, operatorId) =>
@@ -23,10 +28,11 @@ export const shieldReporter = (report, operatorId) =>
 
 async function describeCases(db, operatorId, reports) {
   const counts = await db.rows(
-    `SELECT first.id, report.reason, count(*) FROM ${SAME_CASE}
+    `SELECT first.id, given.* FROM reports first, LATERAL (
+       SELECT reason, count(*) FROM ${reportsOfCase('first.target_id', 'first.reviewed_at')}
+       GROUP BY reason) given
      WHERE first.id = ANY($1)
-     GROUP BY first.id, report.reason
-     ORDER BY report.reason = 'danger' DESC, count DESC, report.reason`,
+     ORDER BY given.reason = 'danger' DESC, count DESC, given.reason`,
     [reports.map(({ id }) => id)]
   )
   const reasons = groupBy(counts, ({ id }) => id)
@@ -37,14 +43,36 @@ async function describeCases(db, operatorId, reports) {
   }))
 }
 
-// The oldest open report on each target stands for all of them.
 export async function listQueue(db, operatorId, page) {
   const sql = `
-    SELECT *, ${OVERDUE} AS overdue FROM reports WHERE id = ANY(ARRAY(
-      SELECT DISTINCT ON (target_id) id FROM reports WHERE status = 'open'
-      ORDER BY target_id, created_at, id))`
+    SELECT oldest.*, report.*, ${OVERDUE} AS overdue
+    FROM (SELECT * FROM (${OPEN_CASES}) cases ORDER BY created_at, id) oldest, ${lookUp(`
+      SELECT reporter_id, target_type, target_id, author_id, content, reason, note, reviewer_id,
+        reviewed_at
+      FROM reports WHERE id = oldest.id`)} report`
   const { items, next } = await readPage(db, { sql, keys: ['created_at', 'id'] }, page)
   return { items: await describeCases(db, operatorId, items), next }
+}
+
+const FELLOW_REPORTS = reportsOfCase('$2', '(SELECT reviewed_at FROM reports WHERE id = $1)')
+
+const readReports = (db, operatorId, { id, targetId }) =>
+  db.rows(
+    `SELECT id, reason, note, created_at,
+       (SELECT handle FROM users WHERE id = report.reporter_id AND status <> 'deleted'
+          AND report.author_id IS DISTINCT FROM $3) AS reporter_handle
+     FROM ${FELLOW_REPORTS}
+     ORDER BY note IS NULL, reason <> 'danger', created_at ${limitTo(REPORTS_SHOWN)}`,
+    [id, targetId, operatorId]
+  )
+
+async function readVersions(db, { id, targetId }) {
+  const versions = await db.rows(
+    `SELECT content FROM ${FELLOW_REPORTS} AND content IS NOT NULL
+     GROUP BY content ORDER BY min(created_at) LIMIT ${VERSIONS_SHOWN}`,
+    [id, targetId]
+  )
+  return versions.map(({ content }) => content)
 }
 
 export async function readCase(db, operatorId, reportId) {
@@ -52,38 +80,25 @@ export async function readCase(db, operatorId, reportId) {
     reportId
   ])
   if (!first) throw notFound()
-  const [report] = await describeCases(db, operatorId, [first])
-
-  const reports = await db.rows(
-    `SELECT report.id, report.reason, report.note, report.created_at,
-       (SELECT handle FROM users WHERE id = report.reporter_id AND status <> 'deleted'
-          AND report.author_id IS DISTINCT FROM $3) AS reporter_handle
-     FROM ${SAME_CASE}
-     WHERE first.id = $1
-     ORDER BY report.note IS NULL, report.reason = 'danger' DESC, report.created_at LIMIT $2`,
-    [reportId, REPORTS_SHOWN, operatorId]
-  )
-  const versions = await db.rows(
-    `SELECT report.content FROM ${SAME_CASE}
-     WHERE first.id = $1 AND report.content IS NOT NULL
-     GROUP BY report.content ORDER BY min(report.created_at) LIMIT $2`,
-    [reportId, VERSIONS_SHOWN]
-  )
-
+  const [[report], reports, versions, author] = await Promise.all([
+    describeCases(db, operatorId, [first]),
+    readReports(db, operatorId, first),
+    readVersions(db, first),
+    readRecord(db, first.authorId)
+  ])
   return {
     ...report,
     reports,
-    versions: versions.map(({ content }) => content),
+    versions,
+    author,
     context: await readContext(db, report),
-    meetup: await readMeetupFacts(db, report),
-    author: await readRecord(db, report.authorId)
+    meetup: await readMeetupFacts(db, report)
   }
 }
 
 export const readSummary = db =>
   db.row(
-    `SELECT count(DISTINCT target_id) AS reports,
-       count(DISTINCT target_id) FILTER (WHERE ${OVERDUE}) AS overdue,
+    `SELECT count(*) AS reports, count(*) FILTER (WHERE ${OVERDUE}) AS overdue,
        (SELECT count(*) FROM program_requests WHERE status = 'open') AS requests
-     FROM reports WHERE status = 'open'`
+     FROM (${OPEN_CASES}) cases`
   )

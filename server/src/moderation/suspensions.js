@@ -11,10 +11,11 @@ export async function suspend(tx, operatorId, userId, reason) {
   if (!userId) throw new ApiError(409, 'no_author', 'The account behind this is gone.')
   if (userId === operatorId) throw forbidden('You cannot suspend yourself.')
 
-  await tx.query(`UPDATE users SET status = 'suspended', suspension_reason = $2 WHERE id = $1`, [
-    userId,
-    reason
-  ])
+  await tx.query(
+    `UPDATE users SET status = 'suspended', suspension_reason = $2, status_changed_at = now()
+     WHERE id = $1`,
+    [userId, reason]
+  )
   await cancelMeetupsHostedBy(tx, userId)
   await wakeAccount(tx, userId)
   await logAction(tx, { operatorId, action: 'suspend', reason, ...about(userId) })
@@ -22,7 +23,7 @@ export async function suspend(tx, operatorId, userId, reason) {
 
 export async function lift(tx, operatorId, userId) {
   const { rowCount } = await tx.query(
-    `UPDATE users SET status = 'active', suspension_reason = NULL
+    `UPDATE users SET status = 'active', suspension_reason = NULL, status_changed_at = now()
      WHERE id = $1 AND status = 'suspended'`,
     [userId]
   )
@@ -33,11 +34,7 @@ export async function lift(tx, operatorId, userId) {
 
 export function listSuspensions(db, page) {
   const sql = `
-    SELECT id, handle, suspension_reason AS reason,
-      coalesce(
-        (SELECT max(created_at) FROM moderation_actions
-         WHERE author_id = users.id AND action = 'suspend'),
-        users.created_at) AS suspended_at
+    SELECT id, handle, suspension_reason AS reason, status_changed_at AS suspended_at
     FROM users WHERE status = 'suspended' AND handle IS NOT NULL`
   return readPage(db, { sql, keys: ['suspended_at', 'id'], descending: true }, page)
 }

@@ -15,7 +15,7 @@ export async function listNotifications(db, userId, { unread, cursor, limit }) {
   }
   // What is hidden makes a page shorter, but only the last page is ever empty.
   const { items: rows, next } = await readPage(db, list, { cursor, limit })
-  const items = await describeNotifications(db, rows, POST_CAP)
+  const items = await describeNotifications(db, userId, rows, POST_CAP)
   return items.length === 0 && next
     ? listNotifications(db, userId, { unread, cursor: next, limit })
     : { items, next }

@@ -1,3 +1,4 @@
+import { limitTo, lookUp } from '../db/planning.js'
 import { ApiError, notFound } from '../http/errors.js'
 import { readPage } from '../http/paging.js'
 import { logAction } from '../moderation/log.js'
@@ -7,14 +8,15 @@ import { closeRequest } from './closeRequest.js'
 const NOTES_SHOWN = 3
 
 const notesOf = requestId => `
-  SELECT users.id, handle, note AS text, vote.created_at
-  FROM request_votes vote JOIN users ON users.id = user_id AND users.status <> 'deleted'
+  SELECT user_id AS id, handle, note AS text, vote.created_at
+  FROM request_votes vote,
+    ${lookUp(`SELECT handle FROM users WHERE id = user_id AND status <> 'deleted'`)} writer
   WHERE request_id = ${requestId} AND note IS NOT NULL`
 
 const REQUESTS = `
-  SELECT request.*, -vote_count AS place, ARRAY(
-    SELECT to_json(note) FROM (${notesOf('request.id')}) note
-    ORDER BY note.created_at, note.id LIMIT ${NOTES_SHOWN + 1}) AS notes
+  SELECT request.*, -vote_count AS place, to_json(ARRAY(
+    SELECT note FROM (${notesOf('request.id')}) note
+    ORDER BY note.created_at, note.id ${limitTo(NOTES_SHOWN + 1)})) AS notes
   FROM program_requests request`
 
 const withFirstNotes = ({ notes, ...request }) => ({

@@ -1,5 +1,6 @@
 // The one definition of who sees what, as SQL conditions. `viewer` is the SQL that gives the
 // viewer's id, such as '$1'; the other argument is a column or a table alias. Never user input.
+import { lookUp } from '../db/planning.js'
 
 // A viewer who has no blocks and has reported nothing.
 export const ANYONE = 'NULL::uuid'
@@ -49,7 +50,17 @@ export const viewersKeptFromPost = post => `${viewersKeptFrom('user', `${post}.a
 const targetsKeptFrom = (viewer, targetType) => `SELECT target_id FROM hidden_targets
   WHERE viewer_id = ${viewer} AND target_type = '${targetType}'`
 
-export const postKeptFrom = (viewer, post) => `(
-  ${post}.id = ANY(ARRAY(${targetsKeptFrom(viewer, 'post')}))
-  OR ${post}.author_id = ANY(ARRAY(
-    ${targetsKeptFrom(viewer, 'user')} UNION ALL SELECT id FROM users WHERE status = 'deleted')))`
+export const usersKeptFrom = viewer =>
+  `${targetsKeptFrom(viewer, 'user')} UNION ALL SELECT id FROM users WHERE status = 'deleted'`
+
+// As `postVisible`, for hundreds of posts: it reads all that is kept from the viewer, once.
+export const postVisibleInBulk = (viewer, post) => `(${post}.status = 'visible'
+  AND ${post}.author_id NOT IN (${usersKeptFrom(viewer)})
+  AND ${post}.id NOT IN (${targetsKeptFrom(viewer, 'post')}))`
+
+export const postsKeptFrom = (viewer, episodeId, columns) => `
+  SELECT id, ${columns} FROM (${targetsKeptFrom(viewer, 'post')}) kept,
+    ${lookUp('SELECT * FROM posts WHERE id = kept.target_id')} post WHERE episode_id = ${episodeId}
+  UNION
+  SELECT id, ${columns} FROM (${usersKeptFrom(viewer)}) kept,
+    ${lookUp(`SELECT * FROM posts WHERE author_id = kept.target_id AND episode_id = ${episodeId}`)} post`

@@ -1,6 +1,6 @@
 import { BUCKET_SECONDS, withIntensity } from '@dialglow/rules/buckets'
 
-import { postKeptFrom, postVisible } from '../../visibility/index.js'
+import { postsKeptFrom, postVisible } from '../../visibility/index.js'
 import { jsonObject, postJson } from '../postJson.js'
 import { dialStart } from '../write/tally.js'
 import { snapshotReader } from './snapshot.js'
@@ -31,8 +31,9 @@ const TOP_STRETCHES = `
   SELECT index, sum(count) AS count FROM (
     SELECT index, count FROM show_stretches WHERE episode_id = $2
     UNION ALL
-    SELECT moment / ${BUCKET_SECONDS}, -reaction_total FROM posts post
-    WHERE episode_id = $2 AND status = 'visible' AND ${postKeptFrom('$1', 'post')}) parts
+    SELECT moment / ${BUCKET_SECONDS}, -reaction_total
+    FROM (${postsKeptFrom('$1', '$2', 'status, moment, reaction_total')}) unseen
+    WHERE status = 'visible') parts
   WHERE index IS NOT NULL GROUP BY index HAVING sum(count) > 0
   ORDER BY 2 DESC, index LIMIT ${HIGHLIGHTS}`
 

@@ -3,16 +3,13 @@ import { pageCursor } from '@dialglow/rules/posts'
 import { problem } from '@dialglow/rules/problems'
 import { z } from 'zod'
 
+import { limitTo } from '../../db/planning.js'
 import { invalid, notFound } from '../../http/errors.js'
 import { decodeCursor, encodeCursor } from '../../http/paging.js'
 import { postHidden, postVisible } from '../../visibility/index.js'
 import { jsonObject, onTimelineOf, postJson } from '../postJson.js'
 import { LARGEST_INTEGER } from '../schemas.js'
 import { snapshotReader } from './snapshot.js'
-
-// The planner is not shown the limit. It takes tonight's episode for an average one, and if that
-// has less than a page of posts it would sort them all instead of walking the index.
-const limitTo = count => `LIMIT (SELECT ${count}::integer)`
 
 const postsWhere = (condition, order, limit) => `to_json(ARRAY(
   SELECT ${postJson('$1', 'post')} FROM posts post
