@@ -2,7 +2,7 @@ import { eraseAccount } from '../accounts/index.js'
 import { enqueue } from '../jobs/enqueue.js'
 import { cancelMeetupsHostedBy, eraseFromMeetups } from '../meetups/index.js'
 import { eraseFromNotifications } from '../notifications/index.js'
-import { eraseFromPrograms } from '../programs/index.js'
+import { eraseDayNotes, eraseFromPrograms } from '../programs/index.js'
 import { wakeAccount } from '../realtime/wake.js'
 import { eraseFromRequests } from '../requests/index.js'
 import { episodesTouchedBy, eraseFromEpisode } from '../timeline/index.js'
@@ -29,6 +29,7 @@ export async function markDeleted(tx, userId) {
   await tx.query('DELETE FROM sessions WHERE user_id = $1', [userId])
   await eraseFromReports(tx, userId)
   await cancelMeetupsHostedBy(tx, userId)
+  await eraseDayNotes(tx, userId)
   await wakeAccount(tx, userId)
   await enqueue(tx, ERASE_USER, { userId })
 }

@@ -50,12 +50,19 @@ async function liveAFullLife() {
   await ok(leaver.put('/me/device', { pushToken: `${MARK}-token`, platform: 'android' }))
   await ok(server.guest.post('/auth/code', { email: leaver.email }))
 
-  const episode = await openRoom(leaver, { name: 'Last Train Home' })
+  const episode = await openRoom(leaver, { name: 'Last Train Home', dayNote: `${MARK} nights` })
   const { programId } = episode
   const { theirs, last } = await talk(episode)
   // With no start time, this one's dial starts at its first post: the leaver's.
   const untimed = await ok(ann.post(`/programs/${programId}/episodes`, { airDate: '2026-01-03' }))
   await talk(untimed)
+
+  // A day note is its last writer's, whoever made the program.
+  const annsShow = await ok(ann.post('/programs', { name: 'Dawn Chorus', genre: 'music' }))
+  await ok(leaver.patch(`/programs/${annsShow.id}`, { dayNote: `${MARK} mornings` }))
+  await ok(ann.patch(`/programs/${annsShow.id}`, { genre: 'talk' }))
+  const corrected = await ok(leaver.post('/programs', { name: 'Extra Time', genre: 'sports' }))
+  await ok(operator.patch(`/programs/${corrected.id}`, { dayNote: 'Match nights' }))
 
   await ok(leaver.post('/requests', { name: `${MARK} alone`, note: `${MARK} wants it` }))
   await ok(leaver.post('/requests', { name: 'Shared wish', note: `${MARK} too` }))
@@ -77,11 +84,11 @@ async function liveAFullLife() {
   await ok(leaver.put(`/me/blocks/${ben.id}`))
   await ok(ben.put(`/me/blocks/${leaver.id}`))
   await server.runJobs()
-  return { episode, joined }
+  return { episode, joined, corrected }
 }
 
 test('leaving leaves nothing behind', async t => {
-  const { episode, joined } = await liveAFullLife()
+  const { episode, joined, corrected } = await liveAFullLife()
   const before = await columnsHolding(server.db, [MARK])
   assert.ok(before.length >= 15, `The search must see what is there, but found only ${before}`)
 
@@ -123,6 +130,7 @@ test('leaving leaves nothing behind', async t => {
 
   await t.test('what belongs to everyone stays, and so does their report on another', async () => {
     assert.equal((await ok(ann.get(`/programs/${episode.programId}`))).creatorId, null)
+    assert.equal((await ok(ann.get(`/programs/${corrected.id}`))).dayNote, 'Match nights')
     assert.deepEqual(await timelineOf(ann, episode), ['Ann asks', 'Ann replies'])
     assert.deepEqual(
       (await itemsOf(operator.get('/moderation/requests'))).map(one => [one.name, one.voteCount]),

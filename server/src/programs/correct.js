@@ -42,9 +42,10 @@ export async function correctProgram(tx, viewerId, id, { allowSimilar, useArtwor
   const artworkUrl = useArtwork === false ? null : (offered ?? before.artworkUrl)
   await tx.query(
     `UPDATE programs SET name = $2, name_normalized = $3, name_loose = $4, genre = $5,
-       day_note = $6, time_zone = $7, slot = $8, artwork_url = $9
+       day_note = $6, time_zone = $7, slot = $8, artwork_url = $9,
+       day_note_by = CASE WHEN day_note = $6 THEN day_note_by ELSE $10 END
      WHERE id = $1`,
-    [id, name, nameKey(name), searchKey(name), genre, dayNote, timeZone, slot, artworkUrl]
+    [id, name, nameKey(name), searchKey(name), genre, dayNote, timeZone, slot, artworkUrl, viewerId]
   )
   if (slot && changed('slot', 'timeZone')) await startSlot(tx, id)
 

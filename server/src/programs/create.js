@@ -13,8 +13,9 @@ export async function createProgram(tx, fields, creatorId) {
   const artworkUrl = useArtwork ? await findArtworkUrl(tx, nameKey(name)) : null
   const { id } = await tx.row(
     `INSERT INTO programs
-       (name, name_normalized, name_loose, genre, day_note, time_zone, slot, artwork_url, creator_id)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING id`,
+       (name, name_normalized, name_loose, genre, day_note, time_zone, slot, artwork_url,
+        creator_id, day_note_by)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9) RETURNING id`,
     [name, nameKey(name), searchKey(name), genre, dayNote, timeZone, slot, artworkUrl, creatorId]
   )
   const program = await getProgram(tx, creatorId, id)

@@ -1,5 +1,12 @@
 import { unfollow } from './follows.js'
 
+export const eraseDayNotes = (tx, userId) =>
+  tx.query(
+    `UPDATE programs SET day_note = '', day_note_by = NULL WHERE id = ANY (ARRAY(
+       SELECT id FROM programs WHERE day_note_by = $1 ORDER BY id FOR NO KEY UPDATE))`,
+    [userId]
+  )
+
 // Programs and episodes belong to everyone, so they stay, with no creator.
 export async function eraseFromPrograms(tx, userId) {
   await tx.query(

@@ -1,5 +1,5 @@
 export { createProgram } from './create.js'
-export { eraseFromPrograms } from './erase.js'
+export { eraseDayNotes, eraseFromPrograms } from './erase.js'
 export { lockName } from './locks.js'
 export { claimName } from './namesakes.js'
 export { getProgram } from './queries.js'
