@@ -48,7 +48,7 @@ async function readSessions(db, tokens) {
       [staleIds]
     )
   }
-  const users = new Map(rows.map(({ place, stale, ...user }) => [place - 1, user]))
+  const users = new Map(rows.map(user => [user.place - 1, user]))
   return tokens.map((_, index) => users.get(index))
 }
 

@@ -24,19 +24,17 @@ const keyOf = memoize(column => column.replace(/_(.)/g, (_, letter) => letter.to
 
 // `sql` is a string, or { name, text } for a hot statement that is worth preparing.
 function queriesOn(connection) {
-  const run = (sql, options) =>
-    connection
-      .query({ ...(typeof sql === 'string' ? { text: sql } : sql), ...options })
-      .catch(rethrow)
+  const run = (sql, values, rowMode) =>
+    connection.query({ name: sql.name, text: sql.text ?? sql, values, rowMode }).catch(rethrow)
 
   async function rows(sql, values) {
-    const result = await run(sql, { values, rowMode: 'array' })
+    const result = await run(sql, values, 'array')
     const keys = result.fields.map(field => keyOf(field.name))
     return result.rows.map(row => zipObject(keys, row))
   }
 
   return {
-    query: (sql, values) => run(sql, { values }),
+    query: (sql, values) => run(sql, values),
     rows,
     row: async (sql, values) => (await rows(sql, values))[0]
   }

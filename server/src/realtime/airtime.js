@@ -7,6 +7,18 @@ import { setImmediate as nextPass } from 'node:timers/promises'
 import { chunk, Mutex } from 'es-toolkit'
 
 const SOCKETS_IN_A_SLICE = 100
+const IDLE_PASS_MS = 0.05
+const LONGEST_WAIT_MS = 20
+
+// Until a pass finds nothing to do, which is to say that no request or connection is waiting.
+async function giveWay() {
+  const deadline = performance.now() + LONGEST_WAIT_MS
+  for (let busy = true; busy && performance.now() < deadline;) {
+    const passBegan = performance.now()
+    await nextPass()
+    busy = performance.now() - passBegan > IDLE_PASS_MS
+  }
+}
 
 export function shareAirtime(io) {
   const turn = new Mutex()
@@ -17,7 +29,7 @@ export function shareAirtime(io) {
     for (const { sockets, events } of groups) {
       for (const some of chunk(sockets, SOCKETS_IN_A_SLICE)) {
         if (inSlice + some.length > SOCKETS_IN_A_SLICE) {
-          await nextPass()
+          await giveWay()
           inSlice = 0
         }
         inSlice += some.length

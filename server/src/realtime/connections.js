@@ -1,5 +1,6 @@
 // What one connection may cost, whether or not it has signed in.
 import { every } from './paced.js'
+import { parser } from './parser.js'
 
 const CHECK_MS = 5000
 const PACKETS_PER_CHECK = 100
@@ -9,6 +10,7 @@ const GOODBYE_MS = 1000
 export const CONNECTION_OPTIONS = {
   transports: ['websocket'],
   serveClient: false,
+  parser,
   maxHttpBufferSize: 1024,
   connectTimeout: 30_000
 }

@@ -6,10 +6,13 @@ import { clamp, random } from 'es-toolkit'
 const upTo = ms => ms * random(0.75, 1)
 
 export const paceFor = sockets => ({
-  postsMs: clamp(sockets / 30, 50, 500),
-  countsMs: sockets < 200 ? 0 : upTo(Math.max(Math.min(sockets / 3, 1000), sockets / 8)),
+  postsMs: clamp(sockets / 25, 50, 500),
+  countsMs: sockets < 200 ? 0 : upTo(Math.min(sockets / 4, 3000)),
   statsMs: upTo(clamp(sockets, 1000, 4000))
 })
+
+// While ticks have to queue for their turn, counts may be this much later.
+export const COUNTS_GRACE_MS = 2500
 
 // A room with more sockets than this on one process is served in sections, one after another.
 // Writes are answered in between, and the last listener gets news as fresh as the first.

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit'
 import { readEpisode } from '../episodes/index.js'
 import { readVoters } from '../timeline/index.js'
 import { groupsFor } from './batches.js'
-import { paceFor } from './pace.js'
+import { COUNTS_GRACE_MS, paceFor } from './pace.js'
 import { paced } from './paced.js'
 
 // Sockets that follow one episode's feed together: each tick is one read, and one batch for each
@@ -48,14 +48,17 @@ export class Section {
   async #tick() {
     clearTimeout(this.#reminder)
     if (this.sockets.size === 0) return
-    await this.#hub.airtime.broadcast(this.sockets, async () => this.#address(await this.#read()))
+    const lateAt = performance.now() + paceFor(this.#room.size).postsMs / 4
+    await this.#hub.airtime.broadcast(this.sockets, async () =>
+      this.#address(await this.#read(lateAt))
+    )
   }
 
-  async #read() {
+  async #read(lateAt) {
     const { db, readFeed } = this.#hub
     const { episodeId } = this.#room
     const now = performance.now()
-    const withCounts = now >= this.#dueAt.counts
+    const withCounts = now >= this.#dueAt.counts + (now > lateAt ? COUNTS_GRACE_MS : 0)
     const withStats = now >= this.#dueAt.stats && this.#room.listeners > 0
 
     const feed = await readFeed({
@@ -101,7 +104,9 @@ export class Section {
 
     // Those who have reported the program stay in the room, and hear nothing until it is back.
     const barred = new Set(feed.keptFrom)
-    const present = [...this.sockets].filter(socket => !barred.has(socket.data.userId))
+    const present = [...this.sockets].filter(
+      socket => barred.size === 0 || !barred.has(socket.data.userId)
+    )
     const changes = feed.shown ? feed.changes : []
     const cursor = withCounts ? String(feed.version) : undefined
     return groupsFor(present, { episodeId, changes, cursor })

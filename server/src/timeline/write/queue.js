@@ -5,7 +5,7 @@ import { groupBy, uniqBy } from 'es-toolkit'
 const MOST_IN_A_COMMIT = 1000
 // While writes keep coming, a commit begins this often: no sooner, so that each is worth its
 // statements, and no later, so that a slow one holds up only the episodes that are in it.
-const BEAT_MS = 20
+const BEAT_MS = 35
 
 // Writes that wait together share a commit, whatever their episodes; an episode is in one commit at
 // a time. Writes with the same `key` are about the same thing, so they go in separate commits, in

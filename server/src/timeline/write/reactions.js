@@ -89,6 +89,7 @@ export async function setReactions(tx, writes) {
     const myReactions = EMOJI_KEYS.filter(
       key => applied.get(reactionKey(write, key)) ?? write.reply.myReactions.includes(key)
     )
-    write.reply = { ...write.reply, ...counted[write.postId], myReactions }
+    const { postId, version, reactionCounts } = counted[write.postId] ?? write.reply
+    write.reply = { postId, version, reactionCounts, myReactions }
   }
 }

@@ -78,21 +78,24 @@ export function createSharedCommits(db) {
     'SELECT episode_id FROM polls JOIN posts ON posts.id = polls.post_id WHERE polls.id = $1'
   )
 
+  // No write begins with a spread: V8 would give each a shape of its own, and slow every step.
   return {
-    post({ episodeId, userId, input }) {
+    async post({ episodeId, userId, input }) {
       const postId = randomUUID()
       const key = `post ${userId} ${input.clientId ?? postId}`
-      return submit({ ...input, step: addPosts, key, episodeId, userId, postId })
+      const reply = await submit({ step: addPosts, key, episodeId, userId, postId, ...input })
+      episodeOfPost.set(reply.post.id, episodeId)
+      return reply
     },
     async react({ postId, userId, emojiKey, wanted }) {
+      const episodeId = await episodeOfPost.fetch(postId)
       const key = `${emojiKey} ${userId} ${postId}`
-      const write = { step: setReactions, key, userId, postId, emojiKey, wanted }
-      return submit({ ...write, episodeId: await episodeOfPost.fetch(postId) })
+      return submit({ step: setReactions, key, episodeId, userId, postId, emojiKey, wanted })
     },
     async vote({ pollId, userId, optionIndex }) {
+      const episodeId = await episodeOfPoll.fetch(pollId)
       const key = `vote ${userId} ${pollId}`
-      const write = { step: castVotes, key, userId, pollId, optionIndex }
-      return submit({ ...write, episodeId: await episodeOfPoll.fetch(pollId) })
+      return submit({ step: castVotes, key, episodeId, userId, pollId, optionIndex })
     }
   }
 }
