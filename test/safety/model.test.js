@@ -9,7 +9,7 @@ import { openTimeline, selectPost, selectPostIds } from '../../src/store/timelin
 import { startDevice } from '../store/device.js'
 import { startServer } from '../support/server.js'
 import { miscounts } from './audit.js'
-import { eventually } from './eventually.js'
+import { untilItPasses } from '../support/eventually.js'
 import { createModel } from './model.js'
 import { MOVES } from './moves.js'
 import { ok, openRoom } from './scenes.js'
@@ -105,7 +105,7 @@ async function playNight(seed) {
     for (const { id, timelines } of users) {
       await server.db.query('DELETE FROM rate_limits WHERE subject = $1', [id])
       for (const read of timelines) {
-        await eventually(async () =>
+        await untilItPasses(async () =>
           assert.deepEqual((await read()).map(asModelled), model.timelineOf(id))
         )
       }

@@ -5,14 +5,14 @@ import assert from 'node:assert/strict'
 import { EMOJI_KEYS } from '@dialglow/rules/posts'
 
 import { selectPost, toggleReaction, vote } from '../../src/store/timeline/index.js'
-import { eventually } from './eventually.js'
+import { untilItPasses } from '../support/eventually.js'
 import { decide, itemsOf, ok, report } from './scenes.js'
 
 const isRefused = async request => assert.equal((await request).status, 404)
 
 // A listener's own reactions and votes reach their timeline only through their own device.
 async function tap({ device }, episodeId, thunk, input) {
-  await eventually(() =>
+  await untilItPasses(() =>
     assert.equal(device.select(selectPost, episodeId, input.postId)?.status, 'visible')
   )
   assert.deepEqual(await device.dispatch(thunk({ episodeId, ...input })), {})

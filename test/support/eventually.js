@@ -1,14 +1,14 @@
-import { setTimeout as delay } from 'node:timers/promises'
+// Waiting for changes that nothing announces.
+import assert from 'node:assert/strict'
+
+import { retry } from 'es-toolkit'
 
 const PATIENCE_MS = 120_000
 
-// Gives the first truthy answer of `check`, for changes that nothing announces.
-export async function eventually(check) {
-  const deadline = Date.now() + PATIENCE_MS
-  while (Date.now() < deadline) {
-    const answer = await check()
-    if (answer) return answer
-    await delay(25)
-  }
-  throw new Error(`Never came true: ${check}`)
-}
+// Resolves once `check` stops throwing. If it never does, its last error says what was wrong.
+export const untilItPasses = check =>
+  retry(check, { delay: 25, signal: AbortSignal.timeout(PATIENCE_MS) })
+
+// Gives the first truthy answer of `check`.
+export const eventually = check =>
+  untilItPasses(async () => (await check()) || assert.fail(`Never came true: ${check}`))

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 
 import { miscounts } from '../../../test/safety/audit.js'
-import { eventually } from '../../../test/safety/eventually.js'
+import { untilItPasses } from '../../../test/support/eventually.js'
 import {
   ask,
   hostMeetup,
@@ -99,7 +99,7 @@ test('after a block, nothing of the other person arrives by any path', async t =
 
   await t.test('the socket brings everyone else, and no word of them', async () => {
     for (const [one, other] of directions) {
-      const heard = await eventually(() => {
+      const heard = await untilItPasses(() => {
         const blockedAt = one.heard.findIndex(([event]) => event === 'account:changed')
         const text = JSON.stringify(one.heard.slice(blockedAt))
         for (const sign of [/account:changed/, /notification:new/, /"cry":1/, /Good night/]) {

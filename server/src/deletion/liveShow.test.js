@@ -5,7 +5,7 @@ import { setTimeout as delay } from 'node:timers/promises'
 import { EMOJI_KEYS } from '@dialglow/rules/posts'
 
 import { columnsHolding, miscounts } from '../../../test/safety/audit.js'
-import { eventually } from '../../../test/safety/eventually.js'
+import { untilItPasses } from '../../../test/support/eventually.js'
 import { ok, openRoom } from '../../../test/safety/scenes.js'
 import { startServer } from '../../../test/support/server.js'
 import { startServerProcess } from '../../../test/support/serverProcess.js'
@@ -108,7 +108,7 @@ test('a huge account is erased during a live show, though its server is killed h
       [leaver.id, thirdRoom]
     )
     await ok(leaver.at(doomed.url).delete('/me'))
-    await eventually(async () =>
+    await untilItPasses(async () =>
       assert.ok(await count('pg_stat_activity WHERE $1 = ANY(pg_blocking_pids(pid))', [pid]))
     )
     for (const { closed } of sockets) assert.equal(await closed, 'io server disconnect')
@@ -118,7 +118,7 @@ test('a huge account is erased during a live show, though its server is killed h
   assert.ok(left > POSTS / 4 && left <= POSTS / 2, `${left} posts are left`)
 
   const successor = await startWorker()
-  await eventually(async () => assert.equal(await count('users WHERE id = $1', [leaver.id]), 0))
+  await untilItPasses(async () => assert.equal(await count('users WHERE id = $1', [leaver.id]), 0))
   const statuses = await stopShow()
 
   assert.deepEqual(new Set(statuses), new Set([200, 201]))
