@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector, useStore } from 'react-redux'
@@ -12,7 +11,6 @@ import { timeOfMoment } from './times.js'
 // Holds the timeline open, at the place that the screen's address names.
 export function useOpenTimeline({ params, episode, along }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const store = useStore()
   const dispatch = useDispatch()
   const toast = useToast()
