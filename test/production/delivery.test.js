@@ -60,9 +60,9 @@ before(async () => {
   guest = clientFor(production.url)
 })
 after(async () => {
-  await production.close()
   smtp.close()
   gateway.close()
+  await production.close()
   await database.drop()
 })
 

@@ -33,7 +33,7 @@ test('the front door and the address of any screen open the app, never from a st
 
 test('the page may run and reach only what this server serves', async () => {
   const policy = (await server.guest.get('/app/')).headers['content-security-policy']
-  assert.match(policy, /default-src 'none';script-src 'self';/)
+  assert.match(policy, /default-src 'none';frame-ancestors 'none';script-src 'self';/)
   assert.doesNotMatch(policy, /unsafe|\*|https?:/)
 })
 

@@ -38,7 +38,7 @@ export async function startProxy(pickTarget) {
     relay(client, upstream)
     relay(upstream, client)
   })
-  await once(proxy.listen(0, '127.0.0.1'), 'listening')
+  await once(proxy.listen(0, '127.0.0.1').unref(), 'listening')
   const { port } = proxy.address()
 
   const cut = ({ every = 1 } = {}) =>

@@ -51,6 +51,13 @@ describe('posting', () => {
     }
   })
 
+  it('takes the author from the session and the episode from the address, not the body', async () => {
+    const { show, ann, bob } = await openShow(server)
+    const other = await addEpisode(server.db)
+    const post = await show.post(ann, 'Hello', { userId: bob.id, episodeId: other.id })
+    assert.deepEqual([post.authorId, post.episodeId], [ann.id, show.id])
+  })
+
   it('names the field that is wrong', async () => {
     const { show, ann } = await openShow(server)
     const poll = (options, duration = '1h') => ({ poll: { options, duration } })
