@@ -7,6 +7,9 @@ import { postVisible, userVisible } from '../visibility/index.js'
 import { notifyFollowers } from './followers.js'
 import { raise } from './raise.js'
 
+// A longer backlog is worked off over several jobs, so that no statement runs out of time.
+const MOST_CHANGES = 3000
+
 const NEXT_RUN = `greatest(
   now(), (SELECT max(authors_told_at) FROM episode_digests) + interval '2 seconds')`
 
@@ -27,9 +30,10 @@ export async function noteTimelineActivity(tx, episodes) {
   if (marked) await queueDigest(tx, marked.runAt)
 }
 
-// The posts of the episodes $1 whose `column` is past $2. The offset keeps each on its index.
-const postsPast = column => `unnest($1::uuid[], $2::integer[]) digested (feed_id, up_to), LATERAL (
-  SELECT * FROM posts WHERE episode_id = feed_id AND ${column} > up_to OFFSET 0)`
+// The posts of the episodes $1 whose `column` is past $2, up to $3. The offset keeps each on its index.
+const postsPast = column => `
+  unnest($1::uuid[], $2::integer[], $3::integer[]) digested (feed_id, past, up_to), LATERAL (
+    SELECT * FROM posts WHERE episode_id = feed_id AND ${column} > past AND ${column} <= up_to OFFSET 0)`
 
 const raiseReplies = (tx, params) =>
   raise(tx, {
@@ -61,7 +65,8 @@ const raiseReactions = (tx, params) =>
 
 // The more followers there are to go through, the less often it is done.
 const QUEUED = `
-  SELECT episode.id, episode.version, digest.authors_version,
+  SELECT episode.id, digest.authors_version,
+    least(episode.version, digest.authors_version + ${MOST_CHANGES}) AS version,
     (SELECT max(seq) FROM posts WHERE episode_id = episode.id) > digest.followers_version has_posts,
     greatest(now(), followers_told_at + program.follower_count * interval '1 ms') followers_due_at
   FROM episode_digests digest
@@ -93,7 +98,7 @@ export async function digestEpisodes(db) {
   const digests = await db.rows(QUEUED)
   if (digests.length === 0) return
   await db.transaction(async tx => {
-    const told = columnsOf(digests, ['id', 'authorsVersion'])
+    const told = columnsOf(digests, ['id', 'authorsVersion', 'version'])
     await raiseReplies(tx, told)
     await raiseReactions(tx, told)
     for (const { id, followersDueAt } of digests.filter(digest => digest.hasPosts)) {

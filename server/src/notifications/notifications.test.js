@@ -92,6 +92,18 @@ describe('grouping', () => {
     assert.deepEqual(rows, { count: 501, read: 1 })
   })
 
+  it('works off a long backlog in steps, and misses nobody', async () => {
+    const { ann, ben, episode, post, reply } = await room()
+    await reply(ben)
+    await server.db.query('UPDATE episodes SET version = version + 4000 WHERE id = $1', [
+      episode.id
+    ])
+    await react(ben, post)
+    await server.runJob('digest_episodes')
+    assert.deepEqual(await typesOf(ann), ['reply'])
+    await assertTold(ann, [{ type: 'reaction' }, { type: 'reply' }])
+  })
+
   it('starts a group again from the first post after it was read, without a second alert', async () => {
     const { ben, fan, episode } = await room()
     await episode.post(ben, 'One')
