@@ -55,11 +55,14 @@ CREATE INDEX ON moderation_actions (created_at, id);
 CREATE INDEX ON moderation_actions (author_id, created_at);
 CREATE INDEX ON moderation_actions (operator_id);
 
--- Everything that is hidden from one viewer in particular.
-CREATE VIEW hidden_targets (viewer_id, target_type, target_id) AS
-  SELECT blocker_id, 'user'::text, blocked_id FROM blocks
-  UNION ALL
-  SELECT blocked_id, 'user'::text, blocker_id FROM blocks
-  UNION ALL
-  SELECT reporter_id, target_type, target_id FROM reports
+-- Everything that is hidden from one viewer in particular. The condition stands outside the union,
+-- because a join can't use the indexes of a branch that has one of its own.
+CREATE VIEW hidden_targets AS
+  SELECT viewer_id, target_type, target_id FROM (
+    SELECT blocker_id, 'user'::text, blocked_id, NULL::text FROM blocks
+    UNION ALL
+    SELECT blocked_id, 'user'::text, blocker_id, NULL::text FROM blocks
+    UNION ALL
+    SELECT reporter_id, target_type, target_id, status FROM reports
+  ) reasons (viewer_id, target_type, target_id, status)
   WHERE NOT (target_type = 'program' AND status = 'dismissed');
