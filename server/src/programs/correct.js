@@ -5,6 +5,7 @@ import { findArtworkUrl } from '../artwork/index.js'
 import { lockEpisodes, rewriteEpisode } from '../episodes/rewrite.js'
 import { forbidden } from '../http/errors.js'
 import { logAction } from '../moderation/log.js'
+import { wakeEpisodesOf } from '../realtime/wake.js'
 import { settleRequest } from '../requests/index.js'
 import { followSlot } from '../slots/follow.js'
 import { startSlot } from '../slots/open.js'
@@ -31,10 +32,11 @@ export async function correctProgram(tx, viewerId, id, { allowSimilar, useArtwor
   }
 
   // An episode shows its program's name, starts by its zone, and may have come from its slot.
-  if (changed('name', 'timeZone', 'slot')) {
+  if (changed('name')) await wakeEpisodesOf(tx, id)
+  if (changed('timeZone', 'slot')) {
     for (const episode of await lockEpisodes(tx, id)) {
       const moved = changed('slot') ? followSlot(episode, before.slot, slot) : undefined
-      if (moved || changed('name', 'timeZone')) await rewriteEpisode(tx, episode, moved, timeZone)
+      if (moved || changed('timeZone')) await rewriteEpisode(tx, episode, moved, timeZone)
     }
   }
 

@@ -1,5 +1,5 @@
 import { lockEpisodes } from '../episodes/rewrite.js'
-import { wakeEpisodeRecord } from '../realtime/wake.js'
+import { wakeEpisodesOf } from '../realtime/wake.js'
 import { settleRequest } from '../requests/index.js'
 import { lockSchedule } from './locks.js'
 import { claimName } from './namesakes.js'
@@ -12,12 +12,12 @@ export async function setProgramStatus(tx, id, status) {
     await settleRequest(tx, { id, name })
   }
   await lockSchedule(tx, id)
-  const episodes = await lockEpisodes(tx, id)
+  await lockEpisodes(tx, id)
   const { rowCount } = await tx.query(
     'UPDATE programs SET status = $2, slot_next_at = NULL WHERE id = $1 AND status <> $2',
     [id, status]
   )
   if (rowCount === 0) return false
-  for (const episode of episodes) await wakeEpisodeRecord(tx, episode.id)
+  await wakeEpisodesOf(tx, id)
   return true
 }

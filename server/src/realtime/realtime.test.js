@@ -93,6 +93,8 @@ describe('a room', () => {
 
     await operator.patch(show.path, { title: 'The last one' })
     assert.equal((await radio.untilItem('episode:update')).title, 'The last one')
+    await operator.patch(`/programs/${show.programId}`, { name: 'Goat Hour', allowSimilar: true })
+    await radio.untilItem('episode:update', ({ programName }) => programName === 'Goat Hour')
     await inTransaction(setEpisodeStatus, show.id, 'removed')
     await radio.untilItem('episode:update', ({ status }) => status === 'removed')
     assert.equal((await radio.join(show.id)).error.code, 'not_found')

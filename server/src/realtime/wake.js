@@ -15,6 +15,10 @@ export const wakingEpisode = id => `pg_notify('${CHANNELS.episode}', ${id}::text
 // After an episode was corrected or removed.
 export const wakeEpisodeRecord = (tx, episodeId) => wake(tx, CHANNELS.episode, episodeId)
 
+// After a program was renamed, removed or restored.
+export const wakeEpisodesOf = (tx, programId) =>
+  tx.query(`SELECT count(${wakingEpisode('id')}) FROM episodes WHERE program_id = $1`, [programId])
+
 // After a session ended, or the user's status, role or view changed.
 export const wakeAccount = (tx, userId) => wake(tx, CHANNELS.account, userId)
 

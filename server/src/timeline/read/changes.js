@@ -11,8 +11,9 @@ import { jsonObject, pollClosed, postJson } from '../postJson.js'
 import { dialStart } from '../write/tally.js'
 import { bucketsHaving } from './dial.js'
 
-// `record` differs whenever the episode was corrected, removed or restored.
+// `record` differs whenever the episode was corrected, removed or restored, or its program renamed.
 const HEAD = `episode.version, ROW(air_date, title, start_at, duration_minutes,
+  (SELECT name FROM programs WHERE id = episode.program_id),
   ${episodeVisible(ANYONE, 'episode')})::text AS record`
 
 const READ_HEADS = {
