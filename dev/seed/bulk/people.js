@@ -36,6 +36,7 @@ export const people = (size, tokenPrefix) => [
      FROM generate_series(1, ${size.blocks}) n
      UNION
      SELECT viewer, 10 * n
-     FROM unnest(ARRAY[${PROLIFIC}, ${FOLLOWER}]) viewer, generate_series(1, ${BLOCKS_OF_A_VIEWER}) n
+     FROM unnest(ARRAY[${PROLIFIC}, ${FOLLOWER}]) viewer,
+       generate_series(1, ${Math.min(BLOCKS_OF_A_VIEWER, size.users / 20)}) n
    ) pairs (blocker, blocked) WHERE blocker <> blocked`
 ]
