@@ -17,6 +17,11 @@ const network = {
   subscribe: listener => listen(window, ['online', 'offline'], () => listener(navigator.onLine))
 }
 
+// Hears the key of each row that another tab stores.
+const otherTabs = {
+  subscribe: listener => listen(window, ['storage'], ({ key }) => listener(key))
+}
+
 async function share({ title, url }) {
   if (!navigator.share) return navigator.clipboard.writeText(url).then(() => 'copied')
   return navigator.share({ title, url }).catch(error => {
@@ -48,6 +53,7 @@ const askBeforeExit = () => listen(window, ['beforeunload'], event => event.prev
 export const createBrowserServices = () => ({
   ...createSharedServices(window.location.origin),
   network,
+  otherTabs,
   push,
   localNotifications,
   share,

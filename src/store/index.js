@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit'
+import { mapValues } from 'es-toolkit'
 import { persistStore } from 'redux-persist'
 
 import { api } from './api/index.js'
@@ -7,6 +8,7 @@ import { keepQueries } from './cache/keepQueries.js'
 import { draftsSlice } from './drafts/draftsSlice.js'
 import { keepDrafts } from './drafts/keepDrafts.js'
 import { sendDrafts } from './drafts/sendDrafts.js'
+import { followOtherTabs } from './followOtherTabs.js'
 import { followPlayback } from './listening/followPlayback.js'
 import { listeningSlice } from './listening/listeningSlice.js'
 import { persisted } from './persisted.js'
@@ -29,20 +31,24 @@ const WORKERS = [
   hearRooms,
   keepDrafts,
   sendDrafts,
-  followPlayback
+  followPlayback,
+  followOtherTabs
 ]
 
 // `stop` ends everything that the store does by itself, and resolves once its state is stored.
 export function createStore(services) {
   const { storage } = services
   const workers = createWorkers(services)
+  const rows = {
+    session: persisted(sessionSlice, storage),
+    settings: persisted(settingsSlice, storage),
+    cache: persisted(cacheSlice, storage, { schema: cacheSchema, throttle: 250 }),
+    listening: persisted(listeningSlice, storage)
+  }
 
   const store = configureStore({
     reducer: {
-      session: persisted(sessionSlice, storage),
-      settings: persisted(settingsSlice, storage),
-      cache: persisted(cacheSlice, storage, { schema: cacheSchema, throttle: 250 }),
-      listening: persisted(listeningSlice, storage),
+      ...mapValues(rows, row => row.reducer),
       drafts: draftsSlice.reducer,
       timeline: timelineReducer,
       taps: tapsSlice.reducer,
@@ -63,7 +69,7 @@ export function createStore(services) {
   })
 
   const persistor = persistStore(store, null, () => store.dispatch(started()))
-  workers.start(WORKERS, { store, persistor })
+  workers.start(WORKERS, { store, persistor, rows })
 
   async function stop() {
     workers.stop()

@@ -8,16 +8,16 @@ export const until = (listener, test, timeoutMs) =>
   test() ? listener.pause(Promise.resolve()) : listener.condition(() => Boolean(test()), timeoutMs)
 
 // A worker is what the store does by itself, whichever screen is open. It is a function of
-// `{ store, persistor, services, listen, onStop }`.
+// `{ store, persistor, rows, services, listen, onStop }`.
 export function createWorkers(services) {
   const listeners = createListenerMiddleware()
   const cleanups = []
   return {
     middleware: listeners.middleware,
-    start(workers, { store, persistor }) {
+    start(workers, parts) {
       const onStop = cleanup => cleanups.push(cleanup)
       const listen = listeners.startListening
-      workers.forEach(worker => worker({ store, persistor, services, listen, onStop }))
+      workers.forEach(worker => worker({ ...parts, services, listen, onStop }))
     },
     stop() {
       listeners.clearListeners()

@@ -1,4 +1,5 @@
 export { discardDraft, queueDraft, retryDraft } from './draftActions.js'
+export { readDrafts } from './draftRows.js'
 export { typingChanged } from './draftsSlice.js'
 export {
   selectDraft,

@@ -27,6 +27,8 @@ export function keepDrafts({
   onStop
 }) {
   const unwritten = new Map()
+  // What was typed in this tab is written again on leaving, in case another has used the row since.
+  const typedHere = new Map()
   const writeTyping = () => {
     const writes = [...unwritten.values()].map(write => write())
     unwritten.clear()
@@ -44,17 +46,29 @@ export function keepDrafts({
       if (!userId) return
       const rows = accountRows(storage, 'typing', userId)
       unwritten.set(id, () => (typing ? rows.write({ id, typing }) : rows.remove(id)))
-      if (typing) writeTypingSoon()
-      else writeTyping()
+      if (typing) {
+        typedHere.set(id, unwritten.get(id))
+        writeTypingSoon()
+      } else {
+        typedHere.delete(id)
+        writeTyping()
+      }
     }
   })
-  listen({ actionCreator: wentToBackground, effect: writeTyping })
+  listen({
+    actionCreator: wentToBackground,
+    effect() {
+      typedHere.forEach((write, id) => unwritten.set(id, write))
+      writeTyping()
+    }
+  })
 
   // A session that merely expired leaves its drafts for when that account is back.
   listen({
     actionCreator: signedOut,
     async effect({ payload }, { getOriginalState }) {
       const userId = selectUserId(getOriginalState())
+      typedHere.clear()
       await writeTyping()
       if (payload?.expired) return
       for (const kind of ['draft', 'typing']) await accountRows(storage, kind, userId).removeAll()

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
+import { useStore } from 'react-redux'
 
 import { signOut } from '../../../store/account/index.js'
-import { selectDraftCount } from '../../../store/drafts/index.js'
+import { readDrafts, selectDraftCount } from '../../../store/drafts/index.js'
 import { ListRow, useConfirm } from '../../../ui/index.js'
 
 export function SignOutRow({ address }) {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
+  const { dispatch, getState } = useStore()
   const confirm = useConfirm()
-  const count = useSelector(selectDraftCount)
 
-  const askAboutDrafts = () =>
+  const askAboutDrafts = count =>
     confirm({
       title: t('myPage.unsent.title', { count }),
       message: t('myPage.unsent.message', { count }),
@@ -21,7 +20,10 @@ export function SignOutRow({ address }) {
     })
 
   const leave = async () => {
-    if (count === 0 || (await askAboutDrafts())) dispatch(signOut())
+    // Another window may have left some.
+    await dispatch(readDrafts())
+    const count = selectDraftCount(getState())
+    if (count === 0 || (await askAboutDrafts(count))) dispatch(signOut())
   }
 
   return <ListRow icon="logout" title={t('myPage.signOut')} description={address} onPress={leave} />
