@@ -83,7 +83,7 @@ describe('My Page', () => {
     }
     expect(screen.getByText('That’s already muted.')).toBeVisible()
     await press('Unmute Goat')
-    expect(store.getState().settings.mutedWords).toEqual(['ネタバレ'])
+    expect(Object.values(store.getState().settings.mutedWords)).toEqual([['ネタバレ']])
   })
 
   test('a suspended listener sees why, and where to appeal', async () => {

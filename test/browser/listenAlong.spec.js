@@ -95,4 +95,43 @@ test('a late post, written in a tunnel, reaches the next late listener at its mo
   expect(await bens.page.content()).not.toContain('Laughing on the 7:15')
   await bens.listenFor(1)
   await expect(rowOf(bens.page, 'Laughing on the 7:15')).toContainText('10:12 · listened later')
+
+  await bens.page.reload()
+  await expectPlace(bens.page, '10:12')
+})
+
+test('a shared moment is where listening along begins, and offline it says what it lacks', async ({
+  server,
+  openApp
+}) => {
+  const ann = await server.listener()
+  const episode = await addTalkativeEpisode(server, ann, { ...LAST_NIGHT, count: 2000, gap: 3 })
+  const { page, listenFor } = await listenAlong(openApp, ann, `episodes/${episode.id}?moment=720`)
+  await button(page, 'Listen along').click()
+  await expectPlace(page, '12:00')
+  await expect(rowOf(page, 'Post 240')).toBeInViewport()
+
+  await button(page, 'Play').click()
+  await page.context().setOffline(true)
+  await listenFor(3000)
+  await expect(page.getByText('This part isn’t on your device')).toBeVisible()
+  await page.context().setOffline(false)
+  await expect(rowOf(page, 'Post 1240')).toBeInViewport()
+})
+
+test('stepping out of a live room starts just behind it, each time', async ({
+  server,
+  openApp
+}) => {
+  const ann = await server.listener()
+  const episode = await addTalkativeEpisode(server, ann, {
+    startedAgo: '20 minutes',
+    count: 30,
+    gap: 30
+  })
+  const page = await openApp(ann, `episodes/${episode.id}`)
+  await button(page, 'Listen along').click()
+  await button(page, 'Back to live').click()
+  await button(page, 'Listen along').click()
+  await expect(button(page, 'Pause')).toBeVisible()
 })

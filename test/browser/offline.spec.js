@@ -238,3 +238,58 @@ test('a draft waits through an ended session, and goes out after signing in agai
   await page.getByRole('textbox', { name: '8-digit code' }).fill(codeIn(server.outbox[0].text))
   await expect.poll(async () => textsOf(await episode.read(bob))).toEqual(['Still here'])
 })
+
+test('a post sent while the room loads is in sight, and so is text whose room has gone', async ({
+  server,
+  openApp
+}) => {
+  const [ann, operator] = await server.listeners([{}, { role: 'operator' }])
+  const episode = await addEpisode(server.db)
+  let answer
+  const held = new Promise(resolve => (answer = resolve))
+  const page = await openApp(ann, `episodes/${episode.id}`, {
+    prepare: page => page.route(/\/posts(\?|$)/, route => held.then(() => route.continue()))
+  })
+  await say(page, 'Anyone there?')
+  await expect(draftOf(page, 'Anyone there?')).toBeInViewport()
+  await expect(page.getByRole('progressbar').last()).toBeVisible()
+
+  answer()
+  await expect(rowOf(page, 'Anyone there?')).toBeVisible()
+  await composerOf(page).fill('Half a thought')
+  await operator.post(`/moderation/episodes/${episode.id}/remove`)
+  await expect(page.getByText('You were writing this')).toBeVisible()
+  await expect(page.getByText('Half a thought')).toBeVisible()
+})
+
+test('two windows keep each other’s settings, text and drafts, and sign out together', async ({
+  server,
+  openApp
+}) => {
+  const ann = await server.listener()
+  const episode = await addEpisode(server.db)
+  const first = await openApp(ann, `episodes/${episode.id}`)
+  const second = await first.context().newPage()
+  await second.goto(first.url())
+
+  await composerOf(second).fill('Ha')
+  await composerOf(first).fill('A long thought')
+  await say(second, 'Ha!')
+  await expect(rowOf(first, 'Ha!')).toBeVisible()
+  await first.reload()
+  await expect(composerOf(first)).toHaveValue('A long thought')
+
+  await episode.post(await server.listener(), 'The winner is')
+  await expect(rowOf(second, 'The winner is')).toBeVisible()
+  await first.goto('me/muted-words')
+  await first.getByRole('textbox').fill('winner')
+  await button(first, 'Mute').click()
+  await expect(rowOf(second, 'The winner is')).not.toBeAttached()
+
+  await first.goto('me')
+  await first.context().setOffline(true)
+  await queue(second, 'Not sent yet')
+  await button(first, /^Sign out/).click()
+  await button(first.getByRole('dialog'), /sign out/i).click()
+  await expect(button(second, 'Read the full guidelines')).toBeVisible()
+})

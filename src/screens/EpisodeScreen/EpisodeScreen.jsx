@@ -35,7 +35,7 @@ function Episode({ params }) {
   const onAir = started && isOnAir(episode, now)
   const along = started && Boolean(params.along)
   useOpenTimeline({ params, episode: known, along })
-  const bar = useEpisodeBar({ episode, started, onAir, along })
+  const bar = useEpisodeBar({ episode, started, onAir, along, linkedMoment: params.moment })
 
   return (
     <Screen

@@ -7,7 +7,7 @@ import { useGetEpisodeQuery } from '../../store/episodes/index.js'
 import { selectMutedWords } from '../../store/settings/index.js'
 import { useGetHighlightsQuery } from '../../store/timeline/index.js'
 import { useStyles } from '../../styles/index.js'
-import { isMuted } from '../../tools/mutedWords.js'
+import { isPostMuted } from '../../tools/mutedWords.js'
 import { EmptyState, Skeleton, useFormat } from '../../ui/index.js'
 import { QueryView } from '../components/QueryView.jsx'
 import { Screen } from '../components/Screen.jsx'
@@ -22,7 +22,6 @@ export function HighlightsScreen({ route, navigation }) {
   const { data: episode } = useGetEpisodeQuery(episodeId)
   const mutedWords = useSelector(selectMutedWords)
 
-  const unmuted = ({ items }) => items.filter(({ post }) => !isMuted(post.text, mutedWords))
   const openTimeline = place => navigation.popTo('Episode', { episodeId, ...place })
 
   return (
@@ -39,7 +38,7 @@ export function HighlightsScreen({ route, navigation }) {
             ))}
           </View>
         }
-        isEmpty={data => unmuted(data).length === 0}
+        isEmpty={data => data.items.length === 0}
         empty={
           <EmptyState
             icon="star-four-points-outline"
@@ -51,10 +50,11 @@ export function HighlightsScreen({ route, navigation }) {
       >
         {data => (
           <ScrollView contentContainerStyle={styles.cards}>
-            {unmuted(data).map((highlight, index, [top]) => (
+            {data.items.map((highlight, index, [top]) => (
               <HighlightCard
                 key={highlight.moment}
                 {...highlight}
+                isMuted={isPostMuted(highlight.post, mutedWords)}
                 rank={index + 1}
                 intensity={highlight.count / top.count}
                 onPress={() => openTimeline({ postId: highlight.post.id })}

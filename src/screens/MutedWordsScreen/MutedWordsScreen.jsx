@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectMutedWords, settingsChanged } from '../../store/settings/index.js'
+import { selectMutedWords, setMutedWords } from '../../store/settings/index.js'
 import { useStyles } from '../../styles/index.js'
 import {
   Button,
@@ -26,7 +26,7 @@ export function MutedWordsScreen() {
   const words = useSelector(selectMutedWords)
   const form = useSchemaForm(newWordSchema(words), { word: '' })
 
-  const keep = mutedWords => dispatch(settingsChanged({ mutedWords }))
+  const keep = mutedWords => dispatch(setMutedWords(mutedWords))
   const add = form.submit(({ word }) => keep([word, ...words]))
   const {
     formState: { isSubmitSuccessful },

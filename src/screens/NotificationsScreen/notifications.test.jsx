@@ -4,7 +4,9 @@ import { act, screen } from '@testing-library/react-native'
 
 import { push } from '../../../platform/phone/notifications.js'
 import { press, renderApp, settle } from '../../../test/app/renderApp.jsx'
+import { createMemoryBackend } from '../../../test/memory/index.js'
 import { notify } from '../../../test/memory/routes/notifications.js'
+import { setMutedWords } from '../../store/settings/index.js'
 import { destinationOf } from './destinations.js'
 
 const [[hearSystemEvent]] = notifee.onForegroundEvent.mock.calls
@@ -18,6 +20,12 @@ const REPLY = {
   peopleCount: 1
 }
 const REJECTION = { type: 'request_rejected', requestName: 'Static Hour' }
+const IN_BACKGROUND = {
+  subscribe(listener) {
+    listener(false)
+    return () => {}
+  }
+}
 
 const permit = authorizationStatus =>
   notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus })
@@ -52,7 +60,8 @@ test('a notification alerts unless its screen is open, and a press on it leads t
 })
 
 test('a group that grows stays one row and one alert, and a muted reply is neither', async () => {
-  const { arrive } = await start({ settings: { mutedWords: ['goat'] } })
+  const { arrive, store } = await start()
+  await act(async () => store.dispatch(setMutedWords(['goat'])))
   const group = await arrive({ ...REPLY, type: 'reaction', emojiKey: 'laugh' })
   await arrive({ ...group, handles: ['ann', 'cab_42'], peopleCount: 1200, quiet: true })
   await arrive(REPLY)
@@ -61,6 +70,27 @@ test('a group that grows stays one row and one alert, and a muted reply is neith
   await press('Notifications, 1 unread', 'tab')
   expect(await screen.findByText('ann and 1,199 others reacted to your post')).toBeOnTheScreen()
   expect(screen.queryByText(/replied/)).toBeNull()
+})
+
+test('a reply gives nothing away to someone who is listening along', async () => {
+  const backend = createMemoryBackend()
+  const { id: episodeId } = backend.insert('episodes', {
+    programId: backend.insert('programs', { name: 'Night Owls' }).id,
+    airDate: '2026-03-07',
+    startAt: '2026-03-07T16:00:00.000Z',
+    durationMinutes: 120
+  })
+  const { arrive } = await start({
+    backend,
+    path: `episodes/${episodeId}?along=true`,
+    services: { foreground: IN_BACKGROUND }
+  })
+  await arrive({ ...REPLY, episodeId })
+  expect(alerts()).toMatchObject([{ body: 'You’ll see it at its moment of the show.' }])
+
+  await act(() => hearSystemEvent({ type: EventType.PRESS, detail: { notification: alerts()[0] } }))
+  await settle()
+  expect(screen.getByText('What comes after 0:00 stays hidden')).toBeOnTheScreen()
 })
 
 test('a block on another device clears the badge and the system’s list', async () => {

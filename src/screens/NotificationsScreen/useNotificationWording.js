@@ -1,6 +1,8 @@
 import { compact } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
+import { useStore } from 'react-redux'
 
+import { selectIsListeningAlong } from '../../store/listening/index.js'
 import { useFormat } from '../../ui/index.js'
 import { useZonedTime } from '../components/useZonedTime.js'
 
@@ -9,6 +11,7 @@ export function useNotificationWording() {
   const { t } = useTranslation()
   const format = useFormat()
   const zoned = useZonedTime()
+  const store = useStore()
 
   function people({ handles: [first, second], peopleCount, countCapped }) {
     if (countCapped && second) return t('notifications.people.many', { first })
@@ -27,10 +30,12 @@ export function useNotificationWording() {
       when: meetupStartsAt && zoned.dateTime(meetupStartsAt, notification.meetupTimeZone)
     }
     const quoted = notification.postText ?? notification.meetupTitle ?? notification.requestReason
+    const mightSpoil =
+      type === 'reply' && selectIsListeningAlong(store.getState(), notification.episodeId)
     const episode = airDate && (notification.episodeTitle ?? format.day(airDate))
     return {
       headline: t(`notifications.headlines.${type}`, values),
-      detail: quoted || t(`notifications.details.${type}`, values),
+      detail: (!mightSpoil && quoted) || t(`notifications.details.${type}`, values),
       place: compact([notification.postText && programName, episode]).join(' · ')
     }
   }

@@ -1,5 +1,5 @@
 export * from './controls.js'
 export { forgetPlace } from './listeningSlice.js'
 export { SPEEDS } from './playback.js'
-export { selectContinueListening, selectMoment } from './selectors.js'
+export { selectContinueListening, selectIsListeningAlong, selectMoment } from './selectors.js'
 export { usePlayback } from './usePlayback.js'

@@ -14,6 +14,15 @@ export function selectMoment(state, episodeId) {
   return place ? playbackOf(place, selectClocks(state)).moment : 0
 }
 
+// With the room open, or with the clock left running while the app was closed.
+export const selectIsListeningAlong = (state, episodeId) =>
+  Boolean(
+    state.timeline[episodeId]?.stretch.along ||
+    selectContinueListening(state).some(
+      place => place.episodeId === episodeId && place.since !== null
+    )
+  )
+
 export const selectContinueListening = createSelector(
   [state => state.listening.places, state => state.runtime.clockOffset],
   (places, offset) =>

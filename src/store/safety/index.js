@@ -1,5 +1,6 @@
 import { api, pagedList, request } from '../api/index.js'
 import { refreshUser, signedOut } from '../session/index.js'
+import { setMutedWords } from '../settings/index.js'
 
 export const { useGetProfileQuery, useGetBlocksInfiniteQuery } = api.injectEndpoints({
   endpoints: build => ({
@@ -28,6 +29,8 @@ export const sendReport = body => changeView({ method: 'POST', path: '/reports',
 
 export const deleteAccount = () => async dispatch => {
   const result = await dispatch(request({ method: 'DELETE', path: '/me' }))
-  if (!result.error) dispatch(signedOut())
+  if (result.error) return result
+  dispatch(setMutedWords([]))
+  dispatch(signedOut())
   return result
 }

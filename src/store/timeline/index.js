@@ -2,6 +2,8 @@ export { placeChanged, postTargeted } from './actions.js'
 export { useGetHighlightsQuery, useGetMyPostsInfiniteQuery } from './endpoints.js'
 export { jumpTo, loadNewer, loadOlder, openTimeline, retryTimeline } from './pages.js'
 export {
+  selectIsOutOfReach,
+  selectLandingId,
   selectListeners,
   selectPlaceTime,
   selectPost,

@@ -1,12 +1,14 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
+import { dropWhile } from 'es-toolkit'
 import { shallowEqual } from 'react-redux'
 
-import { isMuted } from '../../tools/mutedWords.js'
-import { selectLinkId } from '../runtime/index.js'
+import { isPostMuted } from '../../tools/mutedWords.js'
+import { selectLinkId, selectOnline } from '../runtime/index.js'
 import { selectUserId } from '../session/sessionSlice.js'
 import { selectMutedWords } from '../settings/index.js'
 import { bodyOf, postOf } from './changes.js'
 import { isAtEnd, newRoom, shownCount } from './room.js'
+import { momentOfKey } from './stretch.js'
 import { withTaps } from './tapsSlice.js'
 
 const UNOPENED = newRoom({})
@@ -38,7 +40,7 @@ export const selectTimeline = createSelector(
   KEEPING_EQUAL_RESULTS
 )
 
-const hasMutedWord = weakMapMemoize(({ text }, mutedWords) => isMuted(text, mutedWords))
+const hasMutedWord = weakMapMemoize(isPostMuted)
 
 export const selectPostIds = createSelector(
   [fromRoom(room => room.list), fromRoom(shownCount), selectMutedWords, selectUserId],
@@ -49,6 +51,21 @@ export const selectPostIds = createSelector(
       .map(post => post.id),
   KEEPING_EQUAL_RESULTS
 )
+
+// Where a jump lands: on its post, or if that is muted on the next one that isn't.
+export const selectLandingId = createSelector(
+  [fromRoom(room => room.list), fromRoom(room => room.target?.postId), selectPostIds],
+  (list, targetId, ids) =>
+    dropWhile(list, post => post.id !== targetId).find(post => ids.includes(post.id))?.id,
+  KEEPING_EQUAL_RESULTS
+)
+
+// Listening along with no connection, the needle has left the posts that the device has.
+export function selectIsOutOfReach(state, episodeId) {
+  const { stretch, playhead } = selectRoom(state, episodeId)
+  const isLoaded = momentOfKey(stretch.from) <= playhead && playhead <= momentOfKey(stretch.to)
+  return stretch.along && !isLoaded && !selectOnline(state)
+}
 
 const shownPost = weakMapMemoize((entry, taps, hidesQuote) => {
   const post = withTaps(postOf(entry), taps)

@@ -2,13 +2,14 @@ import { range } from 'es-toolkit'
 
 import { meddling, pass, setUpWorld } from '../../../test/store/world.js'
 import { selectOnline } from '../runtime/index.js'
-import { settingsChanged } from '../settings/index.js'
+import { setMutedWords } from '../settings/index.js'
 import {
   jumpTo,
   loadNewer,
   loadOlder,
   placeChanged,
   selectPostIds,
+  selectLandingId,
   selectTimeline,
   selectUnseenCount
 } from './index.js'
@@ -211,8 +212,10 @@ test("muted words hide others' posts and quotes, but never my own posts", async 
   const spoiler = world.say('The ＥＮＤＩＮＧ is…')
   const reply = world.say('No way', { replyToId: spoiler.id })
   world.backend.feed.addPost(world.ann.user, world.episode, { text: 'My ending' })
-  const ann = await world.enterRoom()
-  ann.dispatch(settingsChanged({ mutedWords: ['ending'] }))
+  world.say('Which?', { poll: { options: ['The start', 'The ending'], duration: '1h' } })
+  const ann = await world.enterRoom({ postId: spoiler.id })
+  ann.dispatch(setMutedWords(['ending']))
+  expect(ann.inRoom(selectLandingId)).toBe(reply.id)
   expect(ann.texts()).toEqual(['No way', 'My ending'])
   expect(ann.post(reply.id).replyTo).toBeNull()
 })

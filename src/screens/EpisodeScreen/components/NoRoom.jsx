@@ -5,6 +5,7 @@ import { EmptyState } from '../../../ui/index.js'
 import { DialFace } from './dial/DialFace.jsx'
 import { LoadFailure, NoPosts } from './list/NoPosts.jsx'
 import { PostSkeletons } from './list/PostSkeletons.jsx'
+import { UnsentText } from './UnsentText.jsx'
 
 // The screen while its episode is loading, or when it can't be had.
 export function NoRoom({ episodeId, query, isGone }) {
@@ -31,6 +32,7 @@ export function NoRoom({ episodeId, query, isGone }) {
       ) : (
         <LoadFailure error={query.error} onRetry={() => query.refetch()} />
       )}
+      {isGone && <UnsentText episodeId={episodeId} />}
     </NoPosts>
   )
 }

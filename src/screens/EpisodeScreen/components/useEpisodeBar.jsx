@@ -20,7 +20,7 @@ const STREAM_DELAY_SECONDS = 30
 const ROOM_FOR_BOTH = 375
 
 // The top bar's words, button and menu.
-export function useEpisodeBar({ episode, started, onAir, along }) {
+export function useEpisodeBar({ episode, started, onAir, along, linkedMoment }) {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useNavigation()
@@ -42,7 +42,10 @@ export function useEpisodeBar({ episode, started, onAir, along }) {
   const listenAlong = () => {
     const state = store.getState()
     if (!selectOnline(state)) return toast(t('errors.offline'))
-    if (onAir && selectMoment(state, episodeId) === 0) {
+    const hasPlace = selectMoment(state, episodeId) > 0
+    if (!hasPlace && linkedMoment) {
+      dispatch(tuneIn(episode, linkedMoment))
+    } else if (!hasPlace && onAir) {
       dispatch(
         tuneIn(episode, secondsAired(episode, selectServerNow(state)) - STREAM_DELAY_SECONDS)
       )

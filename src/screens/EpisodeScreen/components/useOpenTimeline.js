@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector, useStore } from 'react-redux'
@@ -11,6 +12,7 @@ import { timeOfMoment } from './times.js'
 // Holds the timeline open, at the place that the screen's address names.
 export function useOpenTimeline({ params, episode, along }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const store = useStore()
   const dispatch = useDispatch()
   const toast = useToast()
@@ -21,6 +23,8 @@ export function useOpenTimeline({ params, episode, along }) {
 
   const go = useEffectEvent(() => {
     dispatch(along ? tuneIn(episode, moment) : pause(episodeId))
+    // The place is kept now. Left in the address, the moment would take a reload back to it.
+    if (along && moment !== undefined) return navigation.replaceParams({ episodeId, along })
 
     let at
     if (along) at = { along }

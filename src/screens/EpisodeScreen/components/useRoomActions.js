@@ -3,7 +3,7 @@ import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
 
-import { seekTo } from '../../../store/listening/index.js'
+import { forgetPlace, seekTo } from '../../../store/listening/index.js'
 import {
   closePoll,
   jumpTo,
@@ -57,6 +57,10 @@ export function useRoomActions({ episode, along, list, composer }) {
       },
       seek,
       stopListeningAlong: () => navigation.replaceParams({ episodeId }),
+      backToLive() {
+        navigation.replaceParams({ episodeId })
+        store.dispatch(forgetPlace(episodeId))
+      },
 
       write: () => composer.current?.focus(),
       editDraft: draft => composer.current?.edit(draft),

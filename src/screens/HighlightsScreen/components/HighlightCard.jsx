@@ -9,7 +9,7 @@ import { ReactionTally } from '../../components/ReactionTally.jsx'
 
 const SIDE = 36
 
-export function HighlightCard({ moment, count, post, rank, intensity, onPress }) {
+export function HighlightCard({ moment, count, post, isMuted, rank, intensity, onPress }) {
   const { t } = useTranslation()
   const format = useFormat()
   const styles = useStyles(makeStyles)
@@ -34,16 +34,22 @@ export function HighlightCard({ moment, count, post, rank, intensity, onPress })
         <Icon name="chevron-right" />
       </View>
       <Meter share={intensity} />
-      <View style={styles.post}>
-        <Avatar handle={post.authorHandle} size={SIDE} />
-        <View style={[styles.grows, styles.words]}>
-          <Text variant="titleSmall" numberOfLines={1}>
-            {post.authorHandle}
-          </Text>
-          <Text numberOfLines={6}>{post.text}</Text>
-          <ReactionTally counts={post.reactionCounts} />
+      {isMuted ? (
+        <Text quiet variant="bodyMedium">
+          {t('highlights.muted')}
+        </Text>
+      ) : (
+        <View style={styles.post}>
+          <Avatar handle={post.authorHandle} size={SIDE} />
+          <View style={[styles.grows, styles.words]}>
+            <Text variant="titleSmall" numberOfLines={1}>
+              {post.authorHandle}
+            </Text>
+            <Text numberOfLines={6}>{post.text}</Text>
+            <ReactionTally counts={post.reactionCounts} />
+          </View>
         </View>
-      </View>
+      )}
     </Card>
   )
 }

@@ -29,7 +29,11 @@ export function HiddenAhead({ onAir }) {
           {isOver ? t('along.over') : t('along.hidden', { time: format.moment(playback.moment) })}
         </Text>
         {(onAir || isOver) && (
-          <Button mode="text" onPress={actions.stopListeningAlong} style={styles.exit}>
+          <Button
+            mode="text"
+            onPress={onAir ? actions.backToLive : actions.stopListeningAlong}
+            style={styles.exit}
+          >
             {onAir ? t('along.backToLive') : t('along.seeAll')}
           </Button>
         )}

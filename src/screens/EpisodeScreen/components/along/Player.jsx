@@ -16,7 +16,8 @@ export function Player({ showsDial }) {
   const buckets = useGetHeatmapQuery(episodeId).data?.buckets
   const [dragged, setDragged] = useState(null)
 
-  const reached = Math.floor((playback?.moment ?? 0) / BUCKET_SECONDS)
+  const { moment = 0, duration } = playback ?? {}
+  const reached = moment >= duration ? Infinity : Math.floor(moment / BUCKET_SECONDS)
   const cells = useMemo(
     () => layOutHeardDial({ buckets, durationMinutes, reached }),
     [buckets, durationMinutes, reached]

@@ -36,11 +36,11 @@ export function layOutDial({ buckets = [], durationMinutes, reached }) {
     })
 }
 
-// For someone listening along. Heat is measured among what they have heard, or a pale start would
-// give away that the peak is still to come.
+// For someone listening along. A bucket lights once they have heard all of it, and heat is measured
+// among those, or a pale start would give away that the peak is still to come.
 export function layOutHeardDial({ buckets = [], durationMinutes, reached }) {
-  const last = Math.min(reached, bucketsInShow(durationMinutes) - 1)
-  const heard = buckets.filter(({ index }) => index >= 0 && index <= last)
+  const end = Math.min(reached, bucketsInShow(durationMinutes))
+  const heard = buckets.filter(({ index }) => index >= 0 && index < end)
   return layOutDial({ buckets: heard, durationMinutes, reached })
 }
 

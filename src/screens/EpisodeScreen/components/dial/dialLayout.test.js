@@ -43,8 +43,8 @@ test('only the peak wears its leading emoji', () => {
 
 test('listening along, nothing on the dial gives away a peak that is still to come', () => {
   const buckets = [2, 4, 90].map((count, index) => ({ index, count, emojiKey: 'wow' }))
-  const cells = layOutHeardDial({ buckets, durationMinutes: 20, reached: 1 })
-  expect(drawn(cells)).toEqual([2, 4, '.', '.'])
+  const cells = layOutHeardDial({ buckets, durationMinutes: 20, reached: 2 })
+  expect(drawn(cells)).toEqual([2, 4, 0, '.'])
   expect(cells.map(cell => cell.intensity)).toEqual([0.5, 1, 0, 0])
 })
 

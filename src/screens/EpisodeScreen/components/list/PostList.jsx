@@ -10,6 +10,7 @@ import {
   loadNewer,
   loadOlder,
   placeChanged,
+  selectLandingId,
   selectPostIds
 } from '../../../../store/timeline/index.js'
 import { useTheme } from '../../../../styles/index.js'
@@ -42,6 +43,7 @@ export function PostList({ ref, episodeId, timeline }) {
   const { actions } = useRoom()
   const ids = useSelector(state => selectPostIds(state, episodeId))
   const draftIds = useSelector(state => selectDraftIds(state, episodeId))
+  const landingId = useSelector(state => selectLandingId(state, episodeId))
   const { hasNewer, target } = timeline
   const targetId = target?.postId
 
@@ -56,7 +58,7 @@ export function PostList({ ref, episodeId, timeline }) {
     list,
     hand,
     isLaidOut,
-    startsAtEnd: !ids.includes(targetId),
+    startsAtEnd: !landingId,
     // Following would recycle the row that is being read aloud.
     canFollow: !hasNewer && !screenReaderIsOn
   })
@@ -133,7 +135,7 @@ export function PostList({ ref, episodeId, timeline }) {
       ),
     [targetId, actions]
   )
-  const targetIndex = data.indexOf(targetId)
+  const targetIndex = data.indexOf(landingId)
 
   return (
     <View role="region" aria-label={t('timeline.posts')} style={styles.fill} {...hand.handlers}>
