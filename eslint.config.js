@@ -107,6 +107,12 @@ export default defineConfig([
     rules: { 'import-x/no-restricted-paths': ['error', { zones: importZones }] }
   },
   {
+    // A production install has only what these two packages declare.
+    files: ['{server,rules}/**/*.js'],
+    ignores: TESTS,
+    rules: { 'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }] }
+  },
+  {
     files: ['**/*.jsx', 'src/**/*.js', 'platform/**/*.js'],
     extends: [react.configs.flat.recommended, react.configs.flat['jsx-runtime']],
     plugins: { 'react-hooks': reactHooks, 'react-native': reactNative },
