@@ -1,12 +1,20 @@
+import { existsSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 
 import { isRegion } from '@dialglow/rules/accounts'
-import { camelCase, mapKeys, omitBy } from 'es-toolkit'
+import { attempt, camelCase, mapKeys, omitBy } from 'es-toolkit'
 import { z } from 'zod'
 
 const whole = z.coerce.number().int()
 const list = z.string().transform(text => text.split(/[\s,]+/).filter(Boolean))
-const address = (protocol, example) => z.url({ protocol, error: `must look like ${example}` })
+const address = (protocol, example) =>
+  z
+    .url({ protocol, error: `must look like ${example}` })
+    .refine(url => !attempt(() => decodeURIComponent(url))[0], 'must have each % written as %25')
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'must list addresses or ranges, as in 10.0.0.5,10.1.0.0/16'
+)
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().optional(),
@@ -27,10 +35,13 @@ const environmentSchema = z.object({
   PUBLIC_URL: address(/^https?$/, 'https://dialglow.example.com')
     .transform(url => new URL(url).origin)
     .optional(),
-  TRUST_PROXY: list.default(['loopback']),
+  TRUST_PROXY: list.pipe(z.array(proxy)).default(['loopback']),
   CONTACT_EMAIL: z.email('must be a mail address').optional(),
   MAX_OPEN_REQUESTS: whole.min(1).default(10_000),
-  APP_FOLDER: z.string().default(fileURLToPath(new URL('../../dist', import.meta.url))),
+  APP_FOLDER: z
+    .string()
+    .refine(existsSync, 'must be a folder that exists')
+    .default(fileURLToPath(new URL('../../dist', import.meta.url))),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

@@ -1,3 +1,5 @@
+import { existsSync, readFileSync } from 'node:fs'
+
 import closeWithGrace from 'close-with-grace'
 import dotenv from 'dotenv'
 
@@ -10,6 +12,9 @@ const DRAIN_MS = 20_000
 export async function runEntry(main) {
   dotenv.config({ quiet: true })
   try {
+    if (existsSync('.env') && readFileSync('.env').includes(0)) {
+      throw new SetupError('.env is saved as UTF-16. Save it as UTF-8.')
+    }
     await main(readSettings(process.env))
   } catch (error) {
     console.error(error instanceof SetupError ? error.message : error)
@@ -22,13 +27,23 @@ export async function checkDatabase({ databaseUrl, databaseTimeoutMs }) {
     throw new SetupError('Set DATABASE_URL, as in postgres://user:password@host/dialglow.')
   }
   const db = openDatabase(databaseUrl, { timeoutMs: databaseTimeoutMs })
-  const { serverEncoding } = await db
-    .row('SHOW server_encoding')
+  const { encoding, canCreate } = await db
+    .row(
+      `SELECT current_setting('server_encoding') AS encoding,
+         has_database_privilege(current_database(), 'CREATE') AS can_create`
+    )
     .catch(error => {
-      throw new SetupError(`Check DATABASE_URL, and that PostgreSQL is running. ${error.message}`)
+      throw new SetupError(
+        error.code === 'ERR_INVALID_URL'
+          ? 'DATABASE_URL cannot be read. Percent-encode any sign in its password, as in %23 for #.'
+          : `Check DATABASE_URL, and that PostgreSQL is running. ${error.message}`
+      )
     })
     .finally(db.close)
-  if (serverEncoding !== 'UTF8') {
+  if (!canCreate) {
+    throw new SetupError('The role in DATABASE_URL must own its database: see createdb --owner.')
+  }
+  if (encoding !== 'UTF8') {
     throw new SetupError('The database must use UTF8. Make it with: createdb -E UTF8 -T template0')
   }
 }

@@ -23,12 +23,19 @@ test('a setting that is wrong or lacks its partner is named', async () => {
     [{ SMTP_URL: 'mail.example.com' }, /SMTP_URL: must look like/],
     [{ SMTP_URL: 'smtp://mail.example.com' }, /needs MAIL_FROM/],
     [{ SMS_GATEWAY_URL: 'https://sms.example.com' }, /needs SMS_REGIONS/],
+    [{ SMS_GATEWAY_URL: 'https://me:100%pw@sms.example.com' }, /SMS_GATEWAY_URL: .*%25/],
+    [{ TRUST_PROXY: '10.0.0.0/8, true' }, /TRUST_PROXY: must list/],
+    [{ APP_FOLDER: 'distt' }, /APP_FOLDER: must be a folder/],
     [{ SMS_REGIONS: 'Japan' }, /SMS_REGIONS: must list/],
     [{ SMS_REGIONS: 'UK' }, /SMS_REGIONS: must list/]
   ]) {
     assert.throws(() => createDelivery(readSettings(environment)), message)
   }
   await assert.rejects(checkDatabase({}), /Set DATABASE_URL/)
+  await assert.rejects(
+    checkDatabase({ databaseUrl: 'postgres://me:p#w/1@localhost/x' }),
+    /Percent-encode/
+  )
   await assert.rejects(
     checkDatabase({ databaseUrl: urlOfDatabase('dialglow_test_missing') }),
     /Check DATABASE_URL.*dialglow_test_missing/
@@ -39,7 +46,7 @@ test('.env.example is valid, and names only real settings and all that have a de
   const text = readFileSync(new URL('../../.env.example', import.meta.url), 'utf8')
   const example = dotenv.parse(text.replace(/^# (?=[A-Z_]+=)/gm, ''))
   assert.deepEqual(
-    Object.keys(readSettings(example)).sort(),
+    Object.keys(readSettings({ ...example, APP_FOLDER: '.' })).sort(),
     Object.keys(example).map(camelCase).sort()
   )
 })
