@@ -48,6 +48,9 @@ test('artwork is loaded by name and served as bare pixels, and each skipped file
     'Cut Short.png': png.subarray(0, png.length - 60),
     'Dawn Chorus (1).png': png,
     'Day Shift': png,
+    'Day Shift copy.png': png,
+    'Dr. Midnight(1).png': png,
+    'Late%20Junction.png': png,
     'Drawing.png': '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
     'dr_midnight.png': png,
     'notes.txt': 'x'
@@ -61,17 +64,20 @@ test('artwork is loaded by name and served as bare pixels, and each skipped file
     'Skipped "!!!.png": no program could have that name.',
     'Skipped ".DS_Store": it is a hidden file.',
     'Skipped "Cut Short.png": it is damaged.',
-    '"Dawn chorus" exists already. To give it this cover, correct it in the app.',
     'Skipped "Drawing.png": it is not a JPEG, PNG, WebP or GIF image.',
     'Skipped "dr_midnight.png": it names the same program as "Dr. Midnight.JPG".',
     'Skipped "notes.txt": it is not a JPEG, PNG, WebP or GIF image.',
     'Skipped "old": it is a folder, so import it by itself.',
-    'Loaded 4, skipped 7.'
+    '"Dawn chorus" exists already. To give it this cover, correct it in the app.',
+    'Skipped "Day Shift copy.png": it names the same program as "Day Shift".',
+    'Skipped "Dr. Midnight(1).png": it names the same program as "Dr. Midnight.JPG".',
+    'Loaded 5, skipped 9.'
   ])
 
   const offered = async name => (await ann.get(`/artwork?name=${name}`)).body.artworkUrl
   assert.ok(await offered('深夜ﾗｼﾞｵ'))
   assert.ok(await offered('day shift'))
+  assert.ok(await offered('late junction'))
   const name = 'DR MIDNIGHT'
   const program = (await ann.post('/programs', { name, genre: 'talk', useArtwork: true })).body
   assert.equal(program.artworkUrl, await offered(name))

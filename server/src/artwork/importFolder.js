@@ -1,8 +1,10 @@
 import { readdir, readFile, stat } from 'node:fs/promises'
 import { join } from 'node:path'
+import { unescape } from 'node:querystring'
 
 import { nameKey } from '@dialglow/rules/names'
 import { programNameField } from '@dialglow/rules/programs'
+import { partition } from 'es-toolkit'
 import sharp from 'sharp'
 
 const SIDE = 512
@@ -13,7 +15,7 @@ const NOT_AN_IMAGE = 'it is not a JPEG, PNG, WebP or GIF image'
 // Windows hides endings, which is how files come to be named "show.jpg.jpg".
 const IMAGE_ENDING = /(\.(jpe?g|jfif|png|webp|gif))+\s*$/i
 // What browsers and file managers add to a second file of one name.
-const COPY_MARK = /( \(\d\)| - Copy| - コピー|のコピー)+$/
+const COPY_MARK = /( ?\((\d|copy)\)| - Copy| copy( \d)?| - コピー|のコピー\d?)+$/
 
 class Skip extends Error {}
 
@@ -45,10 +47,13 @@ async function toCover(bytes) {
     .catch(() => skip('it is damaged'))
 }
 
+// A download may keep its address's %20 and the like.
+const nameOfFile = file => unescape(file).normalize().replace(IMAGE_ENDING, '')
+
 function keyOfFile(file) {
   if (file.startsWith('.')) skip('it is a hidden file')
   if (file.includes('\ufffd')) skip('its name is not in UTF-8, so rename it')
-  const name = file.normalize().replace(IMAGE_ENDING, '').replace(COPY_MARK, '')
+  const name = nameOfFile(file).replace(COPY_MARK, '')
   const { data, error } = programNameField.safeParse(name)
   if (error) skip('no program could have that name')
   return nameKey(data)
@@ -65,7 +70,9 @@ const findBareProgram = (db, key) =>
 // was `skipped`, or with the `bareProgram` that has its name already and shows a drawn cover.
 export async function* importFolder(db, folder) {
   const filesByKey = new Map()
-  for (const file of (await readdir(folder)).sort()) {
+  const files = (await readdir(folder)).sort()
+  const [copies, originals] = partition(files, file => COPY_MARK.test(nameOfFile(file)))
+  for (const file of [...originals, ...copies]) {
     try {
       const key = keyOfFile(file)
       const jpeg = await toCover(await readImageFile(join(folder, file)))
