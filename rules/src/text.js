@@ -11,6 +11,8 @@ const UNSTORABLE = /[\0\p{Cs}]/u
 
 export const tidyText = text => (VISIBLE.test(text) ? text.replace(/\r\n?/g, '\n').trim() : '')
 
+const asOneLine = text => text.replace(/[\p{Cc}\u2028\u2029]/gu, ' ').replace(/\s{2,}/g, ' ')
+
 export const countCharacters = text => countGraphemes(tidyText(text))
 
 // Any string that PostgreSQL can hold as it is.
@@ -25,7 +27,7 @@ export const storableString = z
 export function textField({ min = 0, max, multiline = false }) {
   const tooLong = problem('too_long', `Use at most ${max} characters.`, { max })
   return storableString
-    .overwrite(text => tidyText(multiline ? text : text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ')))
+    .overwrite(text => tidyText(multiline ? text : asOneLine(text)))
     .refine(text => min === 0 || text !== '', problem('required', 'Must not be empty.'))
     .refine(
       text => text.length <= max * UNITS_PER_CHARACTER && countGraphemes(text) <= max,

@@ -65,6 +65,9 @@ test('a listener finds a program, adds a late-night episode, and gives it a week
 
   await button(page, 'Add episode').click()
   await page.getByLabel('Air date').fill('2026-01-10')
+  await page.getByLabel('Start time').pressSequentially('01')
+  await button(page, 'Add episode').click()
+  await expect(page.getByLabel('Start time')).toHaveAttribute('aria-invalid', 'true')
   await page.getByLabel('Start time').fill('01:00')
   await expect(page.getByRole('radio', { checked: true })).toContainText(
     /Saturday night, 25:00.*Sunday 11 January.* at 1:00/
