@@ -11,6 +11,7 @@ export function ListRow({
   icon,
   left,
   right,
+  above,
   value,
   chevron,
   destructive,
@@ -27,6 +28,7 @@ export function ListRow({
       {icon && <Icon name={icon} color={destructive ? colors.error : colors.primary} />}
       {left}
       <View style={styles.words}>
+        {above}
         <View style={styles.headline}>
           <Text
             variant="titleMedium"

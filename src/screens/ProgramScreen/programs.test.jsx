@@ -144,6 +144,16 @@ test('anyone can share a program or listen along, but not edit it', async () => 
   expect(await screen.findByRole('button', { name: 'Stop listening along' })).toBeVisible()
 })
 
+test('the row of an episode that is on air offers Listen along too', async () => {
+  const { address, open, addEpisode } = withProgram()
+  addEpisode({ title: 'Goats', startAt: minutesAgo(10) })
+  await open(address)
+  expect(await screen.findByText('On air')).toBeVisible()
+
+  await press('Listen along: Goats')
+  expect(await screen.findByRole('button', { name: 'Back to live' })).toBeVisible()
+})
+
 test('a show that is on air is one tap from Home', async () => {
   const { open, addEpisode } = withProgram()
   addEpisode({ startAt: minutesAgo(10) })

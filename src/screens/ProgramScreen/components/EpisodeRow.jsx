@@ -19,7 +19,6 @@ export function EpisodeRow({ episode, now }) {
   const navigation = useNavigation()
 
   const title = wording.title(episode)
-  const onAir = isOnAir(episode, now)
   const started = hasStarted(episode, now)
   const activity =
     episode.startAt && !started && episode.postCount === 0
@@ -38,11 +37,11 @@ export function EpisodeRow({ episode, now }) {
         titleLines={2}
         description={[wording.airing(episode), activity].join(textScale > 1 ? '\n' : ' · ')}
         left={<DateTile date={episode.airDate} />}
-        right={onAir && <OnAirBadge style={styles.badge} />}
+        above={isOnAir(episode, now) && <OnAirBadge style={styles.badge} />}
         onPress={() => open()}
         style={styles.main}
       />
-      {started && !onAir && (
+      {started && (
         <Touchable
           aria-label={t('program.listenAlongTo', { title })}
           onPress={() => open({ along: true })}
@@ -61,7 +60,7 @@ export function EpisodeRow({ episode, now }) {
 const makeStyles = ({ colors, radius, space, textScale }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1, paddingRight: space / 2 },
-  badge: { marginRight: space * 1.5 },
+  badge: { alignSelf: 'flex-start' },
   along: {
     minHeight: TOUCH_TARGET,
     width: textScale > 1 ? 60 : 68,
