@@ -1,10 +1,13 @@
 import { WEEKDAYS } from '@dialglow/rules/slots'
-import { xor } from 'es-toolkit'
+import { chunk, xor } from 'es-toolkit'
 import { View } from 'react-native'
 
 import { TOUCH_TARGET, useStyles } from '../../../styles/index.js'
 import { asField } from '../../../ui/forms/asField.jsx'
 import { FieldFrame, Text, Touchable, useFormat } from '../../../ui/index.js'
+
+// A week too wide for one line breaks in the middle, so that no day is left alone.
+const HALVES = chunk(WEEKDAYS, 4)
 
 // Round, unlike chips, so that a week fits on one line.
 function Weekday({ weekday, chosen, onPress }) {
@@ -30,13 +33,17 @@ function WeekdaysControl({ label, error, value, onChange }) {
   return (
     <FieldFrame label={label} error={error}>
       <View role="group" aria-label={label} style={styles.week}>
-        {WEEKDAYS.map(weekday => (
-          <Weekday
-            key={weekday}
-            weekday={weekday}
-            chosen={value.includes(weekday)}
-            onPress={() => onChange(xor(value, [weekday]).sort())}
-          />
+        {HALVES.map(half => (
+          <View key={half[0]} style={styles.half}>
+            {half.map(weekday => (
+              <Weekday
+                key={weekday}
+                weekday={weekday}
+                chosen={value.includes(weekday)}
+                onPress={() => onChange(xor(value, [weekday]).sort())}
+              />
+            ))}
+          </View>
         ))}
       </View>
     </FieldFrame>
@@ -47,6 +54,7 @@ export const WeekdaysField = asField(WeekdaysControl)
 
 const makeStyles = ({ colors, radius, space, textScale }) => ({
   week: { flexDirection: 'row', flexWrap: 'wrap', gap: space * 0.4 },
+  half: { flexDirection: 'row', gap: space * 0.4 },
   day: {
     minWidth: TOUCH_TARGET * Math.max(1, textScale),
     minHeight: TOUCH_TARGET * Math.max(1, textScale),
