@@ -45,7 +45,8 @@ test('a link shows a guest nothing, and opens once they have an account', async 
   await button(page, 'Sign out').click()
   await expect(page).toHaveURL('welcome')
   await page.goBack()
-  await expect(button(page, 'Continue with phone')).toBeVisible()
+  await button(page, 'Continue with phone').click()
+  await expectFinished(page, 'What’s your number?')
 })
 
 test('every screen has an address, and Back, Forward and reload keep to it', async ({
@@ -147,7 +148,7 @@ test('My Page holds at 320 pt, dark, in Japanese, with the largest text and the 
   await expectFinished(page, 'マイページ')
   await expect(page.locator('html')).toHaveAttribute('lang', 'ja')
 
-  for (const name of ['名前を変更', 'ガイドライン', '保存している情報']) {
+  for (const name of ['名前を変更', 'ガイドライン', '保存している情報', 'アカウントを削除']) {
     await button(page, name).click()
     await expectFinished(page, name)
     await button(page, '戻る').click()

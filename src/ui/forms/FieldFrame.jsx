@@ -50,6 +50,6 @@ export function FieldFrame({ label, hint, error, noteId, counter, style, childre
 const makeStyles = ({ colors, space }) => ({
   frame: { gap: space * 0.75 },
   foot: { flexDirection: 'row', gap: space * 2 },
-  note: { flex: 1 },
+  note: { flex: 1, minWidth: 0 },
   error: { color: colors.error }
 })
