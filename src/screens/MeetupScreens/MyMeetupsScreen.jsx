@@ -24,11 +24,13 @@ export function MyMeetupsScreen({ navigation }) {
         query={query}
         skeleton={<CardSkeletons />}
         header={
-          <View>
-            {hiddenSeats?.items.map(seat => (
-              <HiddenSeat key={seat.id} seat={seat} />
-            ))}
-          </View>
+          hiddenSeats?.items.length > 0 && (
+            <View>
+              {hiddenSeats.items.map(seat => (
+                <HiddenSeat key={seat.id} seat={seat} />
+              ))}
+            </View>
+          )
         }
         renderItem={({ item }) => (
           <>

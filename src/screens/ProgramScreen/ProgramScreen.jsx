@@ -46,7 +46,7 @@ export function ProgramScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title={program?.name} menu={menu} fab={fab}>
+    <Screen title={program?.name ?? t('program.title')} menu={menu} fab={fab}>
       <QueryView query={query} skeleton={<ProgramSkeleton />}>
         {() => (
           <PagedList

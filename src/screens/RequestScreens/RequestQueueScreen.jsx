@@ -11,6 +11,7 @@ export function RequestQueueScreen() {
   const { t } = useTranslation()
   const query = useListRequestQueueInfiniteQuery()
   const checkAgain = {
+    icon: 'refresh',
     label: t('requestQueue.checkAgain'),
     loading: query.isFetching,
     onPress: () => query.refetch()
