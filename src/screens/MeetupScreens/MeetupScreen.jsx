@@ -58,7 +58,12 @@ function Meetup({ id }) {
         {({ title, description, status, removedByHost }) => (
           <>
             <View style={styles.heading}>
-              <Text variant="headlineSmall" role="heading" aria-level={2} style={styles.title}>
+              <Text
+                variant={title.length > 30 ? 'titleLarge' : 'headlineSmall'}
+                role="heading"
+                aria-level={2}
+                style={styles.title}
+              >
                 {title}
               </Text>
               <StandingTag meetup={meetup} />

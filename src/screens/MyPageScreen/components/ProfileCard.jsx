@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { useStyles, useTheme } from '../../../styles/index.js'
 import { Avatar, IconButton, Text, useFormat } from '../../../ui/index.js'
@@ -9,10 +9,11 @@ export function ProfileCard({ user, onChangeHandle }) {
   const { colors } = useTheme()
   const styles = useStyles(makeStyles)
   const format = useFormat()
+  const { width } = useWindowDimensions()
 
   return (
     <View style={styles.profile}>
-      <Avatar handle={user.handle} size={64} />
+      <Avatar handle={user.handle} size={width < 360 ? 48 : 64} />
       <View style={styles.words}>
         <Text variant={user.handle.length > 12 ? 'titleLarge' : 'headlineSmall'}>
           {user.handle}
