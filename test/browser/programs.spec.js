@@ -24,6 +24,7 @@ test('a listener creates the first program, and is led back to it when creating 
   await textbox(page, 'Program name').fill('Midnight Mailbag')
   await page.getByRole('combobox', { name: 'Genre' }).selectOption('Comedy')
   await textbox(page, 'Broadcast day').fill('<b>Saturdays</b>')
+  await expectAccessible(page)
   await button(page, 'Create program').click()
   await expectTitle(page, 'Midnight Mailbag')
   await expect(main).toContainText('Comedy · <b>Saturdays</b>')
@@ -47,6 +48,17 @@ test('a listener creates the first program, and is led back to it when creating 
 
   await page.goto('me/follows')
   await expect(button(page, 'Midnight Mailbag')).toBeVisible()
+  await expectAccessible(page)
+})
+
+test('See all lists the whole of a shelf', async ({ server, openApp }) => {
+  for (const name of ['Dawn Chorus', 'Extra Time', 'Harbour Lights', 'Owl Hours']) {
+    await addProgram(server, { name })
+  }
+  const page = await openApp(await server.listener())
+  await button(shelf(page, 'New'), 'See all').click()
+  await expectTitle(page, 'New')
+  await expect(button(page, 'Dawn Chorus')).toBeVisible()
   await expectAccessible(page)
 })
 
@@ -79,6 +91,12 @@ test('a listener finds a program, adds a late-night episode, and gives it a week
     { airDate: '2026-01-10', startAt: '2026-01-10T16:00:00.000Z' }
   ])
 
+  await choose(page, 'More', 'Edit episode')
+  await textbox(page, 'Title').fill('The goat situation')
+  await expectAccessible(page)
+  await button(page, 'Save').click()
+  await expect(page.getByRole('banner')).toContainText('The goat situation')
+
   await button(page, 'Back').click()
   await expect(button(page, 'Sat night, 1:00 · No posts yet')).toBeVisible()
   await expectAccessible(page)
@@ -86,6 +104,7 @@ test('a listener finds a program, adds a late-night episode, and gives it a week
   await choose(page, 'More', 'Edit program')
   await button(page, 'Time zone: Tokyo').click()
   await textbox(page, 'City or country').fill('glasgow')
+  await expectAccessible(page)
   await button(page, 'London').click()
   await page.getByRole('switch', { name: 'Weekly slot' }).click()
   await page.getByRole('checkbox', { name: 'Tuesday' }).click()
