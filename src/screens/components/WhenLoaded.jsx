@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import { FormSkeleton } from './FormSkeleton.jsx'
 import { QueryView } from './QueryView.jsx'
 import { Screen } from './Screen.jsx'
 
@@ -12,7 +13,10 @@ export function WhenLoaded({ title, query, children }) {
 
   return (
     <Screen title={title}>
-      <QueryView query={{ ...query, data: undefined, currentData: undefined }} />
+      <QueryView
+        query={{ ...query, data: undefined, currentData: undefined }}
+        skeleton={<FormSkeleton />}
+      />
     </Screen>
   )
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useGetQueuedRequestQuery } from '../../../store/requests/index.js'
 import { useToast } from '../../../ui/index.js'
 import { FormScreen } from '../../components/FormScreen.jsx'
+import { FormSkeleton } from '../../components/FormSkeleton.jsx'
 import { QueryView } from '../../components/QueryView.jsx'
 import { Screen } from '../../components/Screen.jsx'
 import { RequestCard } from './RequestCard.jsx'
@@ -27,7 +28,9 @@ export function DecisionForm({ verb, requestId, form, decide, children }) {
   if (!request) {
     return (
       <Screen title={title}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query} skeleton={<FormSkeleton />}>
+          {() => null}
+        </QueryView>
       </Screen>
     )
   }
