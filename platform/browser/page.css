@@ -33,6 +33,9 @@ html {
   background: #11121b;
   -webkit-tap-highlight-color: transparent;
 }
+html:lang(ja) {
+  word-break: auto-phrase;
+}
 html[data-theme='light'] {
   color-scheme: light;
 }

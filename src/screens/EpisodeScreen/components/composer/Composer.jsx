@@ -65,6 +65,7 @@ export function Composer({ ref }) {
           onDone={focus}
         />
       )}
+      {poll && <View style={styles.rule} />}
       <FieldNote text={text} max={POST_MAX} problem={problems.text} style={styles.note} />
       <View style={styles.line}>
         <IconButton
@@ -93,7 +94,8 @@ export function Composer({ ref }) {
   )
 }
 
-const makeStyles = ({ space }) => ({
+const makeStyles = ({ colors, space }) => ({
+  rule: { height: 1, marginTop: space / 2, backgroundColor: colors.outlineVariant },
   note: { paddingHorizontal: space * 2, paddingTop: space },
   line: {
     flexDirection: 'row',

@@ -65,6 +65,9 @@ export function PollEditor({ poll, problems, onChange, onDone }) {
           {t('composer.addOption')}
         </Button>
       )}
+      <Text quiet variant="bodySmall">
+        {t('composer.duration')}
+      </Text>
       <View role="radiogroup" aria-label={t('composer.duration')} style={styles.durations}>
         {POLL_DURATIONS.map(duration => (
           <Chip

@@ -57,6 +57,6 @@ export const PostRow = memo(function PostRow({ postId, isTarget }) {
 })
 
 const makeStyles = ({ space }) => ({
-  time: { maxWidth: '55%' },
+  time: { flexShrink: 0, maxWidth: '55%' },
   removed: { marginBottom: space * 0.75, fontStyle: 'italic' }
 })
