@@ -212,7 +212,7 @@ test('a late post leads to its moment, which can be shared, and its link opens',
 test('the menu keeps the screen on, and lets only an operator remove the episode', async () => {
   const { quit } = await open()
   await press('More')
-  expect(screen.queryByText(/(Correct|Remove) episode/)).toBeNull()
+  expect(screen.queryByText(/(Edit|Remove) episode/)).toBeNull()
   await press('Keep the screen on', 'menuitem')
   expect(activateKeepAwake).toHaveBeenCalled()
   await quit()
@@ -220,7 +220,7 @@ test('the menu keeps the screen on, and lets only an operator remove the episode
   ann.user.role = 'operator'
   await open()
   await press('More')
-  expect(screen.getAllByText(/(Correct|Remove) episode/)).toHaveLength(2)
+  expect(screen.getAllByText(/(Edit|Remove) episode/)).toHaveLength(2)
 })
 
 test('offline, Listen along says that it needs a connection and leaves the posts in place', async () => {
