@@ -1,5 +1,6 @@
 // The SQL that describes the notifications $1 to their reader, looking at $2 of each one's group.
 
+import { listParameter } from '../db/lists.js'
 import { limitTo } from '../db/planning.js'
 import {
   episodeVisible,
@@ -46,7 +47,7 @@ export const describedFor = reader => `
     told.type = 'program_posts' AND grouped.count = $2::integer count_capped,
     meetup.title meetup_title, told.meetup_starts_at, told.meetup_time_zone,
     request.name request_name, request.reason request_reason
-  FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY asked (id, place)
+  FROM unnest(${listParameter(1, 'uuid')}) WITH ORDINALITY asked (id, place)
   JOIN notifications told ON told.id = asked.id
   LEFT JOIN programs program ON program.id = told.program_id
   LEFT JOIN episodes episode ON episode.id = told.episode_id

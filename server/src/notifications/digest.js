@@ -2,6 +2,7 @@
 // waiting; the job then reads everything that changed since the last one, in every episode.
 
 import { columnsOf } from '../db/lists.js'
+import { lookUp } from '../db/planning.js'
 import { enqueue } from '../jobs/enqueue.js'
 import { postVisible, userVisible } from '../visibility/index.js'
 import { notifyFollowers } from './followers.js'
@@ -30,10 +31,10 @@ export async function noteTimelineActivity(tx, episodes) {
   if (marked) await queueDigest(tx, marked.runAt)
 }
 
-// The posts of the episodes $1 whose `column` is past $2, up to $3. The offset keeps each on its index.
+// The posts of the episodes $1 whose `column` is past $2, up to $3.
 const postsPast = column => `
-  unnest($1::uuid[], $2::integer[], $3::integer[]) digested (feed_id, past, up_to), LATERAL (
-    SELECT * FROM posts WHERE episode_id = feed_id AND ${column} > past AND ${column} <= up_to OFFSET 0)`
+  unnest($1::uuid[], $2::integer[], $3::integer[]) digested (feed_id, past, up_to), ${lookUp(`
+    SELECT * FROM posts WHERE episode_id = feed_id AND ${column} > past AND ${column} <= up_to`)}`
 
 const raiseReplies = (tx, params) =>
   raise(tx, {

@@ -104,9 +104,7 @@ export class Section {
 
     // Those who have reported the program stay in the room, and hear nothing until it is back.
     const barred = new Set(feed.keptFrom)
-    const present = [...this.sockets].filter(
-      socket => barred.size === 0 || !barred.has(socket.data.userId)
-    )
+    const present = [...this.sockets].filter(socket => !barred.has(socket.data.userId))
     const changes = feed.shown ? feed.changes : []
     const cursor = withCounts ? String(feed.version) : undefined
     return groupsFor(present, { episodeId, changes, cursor })

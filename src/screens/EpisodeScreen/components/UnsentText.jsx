@@ -18,7 +18,7 @@ export function UnsentText({ episodeId }) {
     <Notice
       icon="pencil-outline"
       title={t('timeline.gone.typed')}
-      actions={[{ label: t('timeline.gone.discard'), onPress: discard }]}
+      actions={[{ label: t('general.discard'), onPress: discard }]}
       style={styles.notice}
     >
       <Text selectable>{text}</Text>
